@@ -1,0 +1,3 @@
+export { AppFrame as default } from '@/components/shell/AppFrame';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { AlertScreen } from '@/components/alerts/AlertScreen';
+import { WithPlace } from '@/components/shell/WithPlace';
+
+export default function AlertsRoute(): ReactNode {
+  return <WithPlace screen={AlertScreen} />;
+}

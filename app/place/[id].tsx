@@ -1,0 +1,1 @@
+export { PlaceLink as default } from '@/components/shell/PlaceLink';

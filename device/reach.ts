@@ -1,0 +1,2 @@
+/** False where CORS keeps some providers' answers from the app. */
+export const canReadAnyHost: boolean = true;

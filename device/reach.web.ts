@@ -1,0 +1,3 @@
+import { desktop } from './desktop';
+
+export const canReadAnyHost: boolean = desktop !== null;

@@ -40,8 +40,18 @@ export async function readRecord<T>(key: string, schema: z.ZodMiniType<T>): Prom
   }
 }
 
-export async function writeRecord(key: string, data: unknown): Promise<void> {
-  if (untouchable.has(key)) throw new Error('The stored record could not be read, so it is kept');
+export interface WriteOptions {
+  /** The record can be fetched again, so it may replace one that could not be read. */
+  disposable?: boolean;
+}
+
+export async function writeRecord(
+  key: string,
+  data: unknown,
+  { disposable }: WriteOptions = {},
+): Promise<void> {
+  if (!disposable && untouchable.has(key))
+    throw new Error('The stored record could not be read, so it is kept');
   await AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data }));
 }
 

@@ -11,7 +11,9 @@ const RECHECK_AFTER = 4.5 * MINUTE;
 export const alertChecks = createPlaceCache<AlertCheck>({
   prefix: 'alerts/',
   schema: alertCheckSchema,
-  isDue: (check, trigger, now) => trigger !== 'timer' || isOlderThan(check?.checkedAt, RECHECK_AFTER, now),
+  // A launch always checks, which also shows at once whether the network is there.
+  isDue: ({ data, attemptedAt }, trigger, now) =>
+    trigger !== 'timer' || attemptedAt === null || isOlderThan(data?.checkedAt, RECHECK_AFTER, now),
   async fetch(place, { now, learn, held, keep }) {
     const source = await alertSourceFor(place)?.();
     if (!source) throw new NoCoverageError();

@@ -17,7 +17,7 @@ const REFRESH_AFTER: Record<Trigger, number> = {
 export const forecasts = createPlaceCache<ForecastSnapshot>({
   prefix: 'forecast/',
   schema: snapshotSchema,
-  isDue: (snapshot, trigger, now) => isOlderThan(snapshot?.fetchedAt, REFRESH_AFTER[trigger], now),
+  isDue: ({ data }, trigger, now) => isOlderThan(data?.fetchedAt, REFRESH_AFTER[trigger], now),
   async fetch(place, context) {
     const source = await forecastSourceFor(place)?.();
     if (!source) throw new NoCoverageError();

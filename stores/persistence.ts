@@ -1,7 +1,14 @@
 import type * as z from 'zod/mini';
 import { create } from 'zustand';
 
-import { deleteRecord, readRecord, recordKeys, type StoredRecord, writeRecord } from '@/device/storage';
+import {
+  deleteRecord,
+  readRecord,
+  recordKeys,
+  type StoredRecord,
+  type WriteOptions,
+  writeRecord,
+} from '@/device/storage';
 
 export type StorageProblem = 'unsaved' | 'unreadable' | 'damaged' | 'newer';
 
@@ -34,7 +41,7 @@ const succeeded = (change: Promise<void>): Promise<boolean> =>
     () => (report('unsaved'), false),
   );
 
-export const saveRecord = (key: string, value: unknown): Promise<boolean> =>
-  succeeded(writeRecord(key, value));
+export const saveRecord = (key: string, value: unknown, options?: WriteOptions): Promise<boolean> =>
+  succeeded(writeRecord(key, value, options));
 
 export const removeRecord = (key: string): Promise<boolean> => succeeded(deleteRecord(key));

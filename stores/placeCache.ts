@@ -1,7 +1,7 @@
 import type * as z from 'zod/mini';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
-import { readRecord } from '@/device/storage';
+import { readRecord, recordKeys } from '@/device/storage';
 import type { Location } from '@/domain/location';
 import { isOlderThan, MINUTE } from '@/domain/time';
 import { NoCoverageError, type SourceContext } from '@/sources/types';
@@ -21,6 +21,7 @@ export interface Cached<T> {
   /** How the last attempt ended, if not well. The data stays. */
   problem: 'failed' | 'noCoverage' | null;
   failures: number;
+  /** Null until the first attempt since launch. */
   attemptedAt: number | null;
 }
 
@@ -34,7 +35,7 @@ export interface FetchContext<T> extends SourceContext {
 interface CacheRules<T> {
   prefix: string;
   schema: z.ZodMiniType<T>;
-  isDue(data: T | null, trigger: Trigger, now: number): boolean;
+  isDue(cached: Cached<T>, trigger: Trigger, now: number): boolean;
   fetch(place: Location, context: FetchContext<T>): Promise<T>;
 }
 
@@ -47,6 +48,8 @@ export interface PlaceCache<T> {
   refresh(id: string, trigger: Trigger): Promise<boolean>;
   /** Drops the data, and any answer still on its way. */
   forget(id: string): void;
+  /** Removes records that outlived their place because the app was killed while deleting it. */
+  sweep(): Promise<void>;
 }
 
 const EMPTY = { data: null, loaded: false, fetching: false, problem: null, failures: 0, attemptedAt: null };
@@ -88,7 +91,7 @@ export function createPlaceCache<T>({
       if (!isWanted()) return;
       advanceClock();
       set(id, { ...change, data });
-      return saveRecord(prefix + id, data);
+      return saveRecord(prefix + id, data, { disposable: true });
     };
     set(id, { fetching: true, attemptedAt: now });
     try {
@@ -113,7 +116,7 @@ export function createPlaceCache<T>({
     if (!place || requests.has(id)) return requests.get(id)?.done ?? false;
     if (trigger === 'timer' && isBackingOff(get(id), now)) return false;
     // Only a successful fetch counts toward a limit.
-    if (!get(id).problem && !isDue(get(id).data, trigger, now)) return false;
+    if (!get(id).problem && !isDue(get(id), trigger, now)) return false;
     const request: { done?: Promise<boolean> } = {};
     requests.set(id, request);
     request.done = fetchFor(place, now, () => requests.get(id) === request);
@@ -127,9 +130,26 @@ export function createPlaceCache<T>({
     void removeRecord(prefix + id);
   }
 
+  async function sweep(): Promise<void> {
+    const keys = await recordKeys('').catch((): string[] => []);
+    for (const key of keys.filter((candidate) => candidate.startsWith(prefix))) {
+      const id = key.slice(prefix.length);
+      // A place that is stored but could not be read keeps its cache.
+      if (!findPlace(id) && !keys.includes(`place/${id}`)) forget(id);
+    }
+  }
+
   usePlaces.subscribe(({ places }, before) => {
     for (const { id } of before.places) if (!places.some((place) => place.id === id)) forget(id);
   });
 
-  return { useStore, get, use: (id) => useStore((entries) => entries[id] ?? EMPTY), load, refresh, forget };
+  return {
+    useStore,
+    get,
+    use: (id) => useStore((entries) => entries[id] ?? EMPTY),
+    load,
+    refresh,
+    forget,
+    sweep,
+  };
 }

@@ -76,7 +76,9 @@ export function startScheduler(): () => void {
     useSettings.subscribe(followShownPlaces),
     keepGlanceCurrent(),
   ];
-  void refreshNow('timer');
+  void refreshNow('timer').then(() =>
+    Promise.all([forecasts, alertChecks, fireTrends].map((cache) => cache.sweep())),
+  );
 
   return () => {
     clearInterval(timer);

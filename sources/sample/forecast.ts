@@ -5,9 +5,8 @@ import { roundTo } from '@/domain/numbers';
 import { estimateUv } from '@/domain/sun';
 import { addDays, ceilHour, DAY, floorHour, HOUR, localDate, timeAt } from '@/domain/time';
 
-import { sampleDay } from './week';
+import { sampleDay, WARMEST_HOUR } from './week';
 
-const WARMEST_HOUR = 15;
 const MID_JULY = Date.UTC(2001, 6, 20);
 const YEAR = 365.25 * DAY;
 

@@ -17,6 +17,8 @@ const day = (
   precipPct: number,
 ): SampleDay => ({ warmthC, afternoonRh, windMs, windDirDeg, cloudPct, precipPct });
 
+export const WARMEST_HOUR = 15;
+
 const SETTLED = day(0, 42, 2.5, 300, 20, 5);
 
 // From yesterday on: a dry wind builds, peaks today, and ends with a wet front.
@@ -30,15 +32,15 @@ const WEEK = [
   day(-3, 55, 3, 270, 60, 20),
 ];
 
-/** Day 0 is today; a fraction blends into the next day. */
+/** Day 0 is today's warmest hour; a fraction blends into the next day's. */
 export function sampleDay(daysFromToday: number): SampleDay {
   const index = Math.floor(daysFromToday) + 1;
   const [from, to] = [WEEK[index] ?? SETTLED, WEEK[index + 1] ?? SETTLED];
   const share = daysFromToday - Math.floor(daysFromToday);
   const mix = (key: keyof SampleDay): number => from[key] + (to[key] - from[key]) * share;
-  const nearest = share < 0.5 ? from : to;
+  const sameDate = share < (24 - WARMEST_HOUR) / 24 ? from : to;
   return {
-    ...nearest,
+    ...sameDate,
     warmthC: mix('warmthC'),
     afternoonRh: mix('afternoonRh'),
     windMs: mix('windMs'),

@@ -27,5 +27,7 @@ const project = (platform, testMatch) => ({
 
 // Components run under both presets; plain modules need only one.
 module.exports = {
+  // The first test of a file also pays for compiling what it loads.
+  testTimeout: 60_000,
   projects: [project('ios', ['**/*.test.ts?(x)']), project('android', ['**/*.test.tsx'])],
 };

@@ -1,3 +1,5 @@
+import { CrashScreen } from '@/components/shell/DeadEnd';
+
 export { AppFrame as default } from '@/components/shell/AppFrame';
 
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashScreen };

@@ -131,9 +131,9 @@ test('a screen that throws shows a way back', async ({ app, page }) => {
   await expect(page.getByTestId('temperature')).toBeVisible();
 
   await page.evaluate(() => {
-    const { toFixed } = Number.prototype;
-    window.mend = () => Object.assign(Number.prototype, { toFixed });
-    Object.assign(Number.prototype, { toFixed: undefined });
+    const { padStart } = String.prototype;
+    window.mend = () => Object.assign(String.prototype, { padStart });
+    Object.assign(String.prototype, { padStart: undefined });
   });
   await app.button('Refresh').click();
   await expect(page.getByText('This screen could not be shown.')).toBeVisible();

@@ -7,11 +7,12 @@ import { loadRecord, saveRecord } from './persistence';
 
 const KEY = 'settings';
 
-export const useSettings = create<Settings>(() => defaultSettings(deviceRegion()));
+// No screen shows until `loadSettings` has replaced these.
+export const useSettings = create<Settings>(() => defaultSettings({ code: 'US', uses24HourClock: false }));
 
 export async function loadSettings(): Promise<void> {
   const { value } = await loadRecord(KEY, settingsSchema);
-  if (value) useSettings.setState(value);
+  useSettings.setState(value ?? defaultSettings(deviceRegion()));
 }
 
 export function changeSettings(change: Partial<Settings>): void {

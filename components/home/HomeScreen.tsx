@@ -4,38 +4,32 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import type { Location } from '@/domain/location';
-import { formatMoment } from '@/locales/times';
-import { dotted } from '@/locales/values';
 import { showSampleForecast } from '@/stores/forecasts';
 import { refreshNow } from '@/stores/scheduler';
 import { useWeather } from '@/stores/weather';
 
-import { AirCard } from '../air/AirCard';
 import { AlertBanner } from '../alerts/AlertBanner';
 import { FireCard } from '../fire/FireCard';
 import { Action } from '../kit/Action';
+import { deferred } from '../kit/deferred';
+import { useIsPainted } from '../kit/firstFrame';
 import { IconButton } from '../kit/Icon';
-import { Disclaimer, Note } from '../kit/Note';
 import { Page } from '../kit/Page';
-import { Section } from '../kit/Section';
 import { COLUMN_WIDTH, SECTION_GAP, useLayout, usePalette } from '../kit/theme';
-import { useTimeContext } from '../kit/useWording';
-import { NearbyFireLine } from '../records/NearbyFireLine';
-import { StationPrompt } from '../station/StationPrompt';
-import { SunSection } from '../sun/SunSection';
 import { CurrentReading } from './CurrentReading';
-import { DayList } from './DayList';
-import { DetailTiles } from './DetailTiles';
-import { HourStrip } from './HourStrip';
 import { NoForecast } from './NoForecast';
 import { PlaceSwitcher } from './PlaceSwitcher';
 import { UpdatedNotice } from './UpdatedNotice';
+
+// The alert, the temperature and the fire level are drawn first; the rest follows a frame later.
+const HoursAhead = deferred(async () => (await import('./HomeRest')).HoursAhead);
+const DaysAhead = deferred(async () => (await import('./HomeRest')).DaysAhead);
 
 export function HomeScreen({ place }: { place: Location }): ReactNode {
   const { t } = useTranslation();
   const { ink } = usePalette();
   const { wide } = useLayout();
-  const times = useTimeContext(place.zone);
+  const painted = useIsPainted();
   const weather = useWeather(place);
   const { snapshot, today, current } = weather;
   const [refreshing, setRefreshing] = useState(false);
@@ -66,29 +60,13 @@ export function HomeScreen({ place }: { place: Location }): ReactNode {
           {place.sampleForecast && (
             <Action size="body" label={t('hideSample')} onPress={() => showSampleForecast(place.id, false)} />
           )}
-          <StationPrompt />
           {(snapshot || today.fire.maxLevel) && <FireCard weather={weather} />}
-          <NearbyFireLine place={place} />
-          <AirCard weather={weather} />
-          {snapshot && <HourStrip key={place.id} weather={weather} />}
+          {painted && <HoursAhead weather={weather} />}
         </View>
         <View style={[styles.stack, wide && styles.column]}>
-          {snapshot && <DayList weather={weather} />}
-          {(snapshot || current.stationBlended) && <DetailTiles weather={weather} />}
-          <SunSection place={place} />
+          {painted && <DaysAhead weather={weather} />}
         </View>
       </View>
-      <Section>
-        <Disclaimer />
-        {snapshot && (
-          <Note>
-            {dotted(
-              t(`attribution.${snapshot.provider}`),
-              t('home.fetched', { time: formatMoment(snapshot.fetchedAt, times) }),
-            )}
-          </Note>
-        )}
-      </Section>
     </Page>
   );
 }

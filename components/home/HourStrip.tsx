@@ -1,7 +1,7 @@
 import Earlier from '@material-design-icons/svg/filled/chevron_left.svg';
 import Later from '@material-design-icons/svg/filled/chevron_right.svg';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +22,8 @@ export function HourStrip({ weather }: { weather: Weather }): ReactNode {
   const { wide } = useLayout();
   const list = useRef<FlashListRef<WeatherHour>>(null);
   const { hours, place } = weather;
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [place.id]);
 
   const step = (by: number): void => {
     const first = list.current?.getFirstVisibleIndex() ?? 0;

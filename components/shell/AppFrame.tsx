@@ -11,6 +11,7 @@ import { i18n } from '@/locales/i18n';
 import { startScheduler } from '@/stores/scheduler';
 import { useStartup } from '@/stores/startup';
 
+import { noteFirstFrame, useIsPainted } from '../kit/firstFrame';
 import { LIGHT, useLayout, usePalette } from '../kit/theme';
 import { SectionNav } from './SectionNav';
 import { StorageNotice } from './StorageNotice';
@@ -18,12 +19,14 @@ import { StorageNotice } from './StorageNotice';
 /** Everything around the screens: system bars, safe area, sidebar, and the refresh scheduler. */
 export function AppFrame(): ReactNode {
   const { ready } = useStartup();
+  const painted = useIsPainted();
   const palette = usePalette();
   const { wide } = useLayout();
   const { top, left, right } = useSafeAreaInsets();
   const barStyle = palette === LIGHT ? 'dark' : 'light';
 
-  useEffect(() => (ready ? startScheduler() : undefined), [ready]);
+  useEffect(() => (ready ? noteFirstFrame() : undefined), [ready]);
+  useEffect(() => (painted ? startScheduler() : undefined), [painted]);
   useEffect(() => void setBackgroundColorAsync(palette.page), [palette]);
 
   if (!ready) return null;

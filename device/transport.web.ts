@@ -1,7 +1,8 @@
+import { desktop } from './desktop';
 import type { Transport } from './httpTypes';
 
 // No User-Agent here: setting it has failed the weather service's preflight.
-export const transport: Transport = async ({ url, method, headers, body, secret }, signal) => {
+const browserTransport: Transport = async ({ url, method, headers, body, secret }, signal) => {
   const response = await window.fetch(url, {
     method,
     headers,
@@ -14,3 +15,10 @@ export const transport: Transport = async ({ url, method, headers, body, secret 
   });
   return { status: response.status, text: await response.text() };
 };
+
+export const transport: Transport = (request, signal) =>
+  new Promise((resolve, reject) => {
+    // A signal cannot cross the desktop bridge, which keeps the same deadline itself.
+    signal.addEventListener('abort', reject);
+    (desktop ? desktop.send(request) : browserTransport(request, signal)).then(resolve, reject);
+  });

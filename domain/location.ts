@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { roundCoordinate } from './geo';
+import { type Coordinates, distanceKm, roundCoordinate } from './geo';
 import { isKnownZone } from './time';
 
 export const MAX_PLACES = 20;
@@ -26,12 +26,16 @@ export const locationSchema = z.object({
   /** "Show sample" choices of a real place that has no live source. */
   sampleForecast: z.boolean(),
   sampleAir: z.boolean(),
+  /** Of the current position: when the device last confirmed it, and its name without "last known". */
+  fix: z.optional(z.object({ at: z.number(), name: z.string() })),
 });
 export type Location = z.infer<typeof locationSchema>;
 export type Country = Location['country'];
 
 export type PlaceDraft = Pick<Location, 'name' | 'lat' | 'lon' | 'zone' | 'country'> &
   Partial<Pick<Location, 'isCurrent' | 'sample'>>;
+
+export type PlaceProblem = 'emptyName' | 'longName' | 'tooMany';
 
 export const tidyName = (typed: string): string => typed.trim().replace(/\s+/g, ' ');
 
@@ -43,6 +47,13 @@ export function nameProblem(name: string): 'emptyName' | 'longName' | null {
 
 export const placeOrFirst = (places: readonly Location[], id: string | null): Location | undefined =>
   places.find((place) => place.id === id) ?? places[0];
+
+const LEAST_MOVE_KM = 1;
+const SURE_MOVE_KM = 5;
+
+/** A coarse fix wanders while the device lies still, so a move must be longer than the fix's error. */
+export const hasMoved = (from: Coordinates, to: Coordinates & { accuracyKm: number }): boolean =>
+  distanceKm(from, to) > Math.min(Math.max(to.accuracyKm, LEAST_MOVE_KM), SURE_MOVE_KM);
 
 export const newLocation = (
   draft: PlaceDraft,

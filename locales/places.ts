@@ -1,4 +1,5 @@
 import type { Coordinates } from '@/domain/geo';
+import { MAX_NAME_LENGTH, MAX_PLACES, type PlaceProblem } from '@/domain/location';
 
 import { t } from './i18n';
 
@@ -10,3 +11,6 @@ export const formatCoordinates = ({ lat, lon }: Coordinates): string =>
     lon: Math.abs(lon),
     eastWest: t(lon < 0 ? 'compass.W' : 'compass.E'),
   });
+
+export const formatPlaceProblem = (problem: PlaceProblem): string =>
+  t(`places.problem.${problem}`, { maxLength: MAX_NAME_LENGTH, maxPlaces: MAX_PLACES });

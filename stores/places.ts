@@ -9,6 +9,7 @@ import {
   newLocation,
   type PlaceDraft,
   placeOrFirst,
+  type PlaceProblem,
   tidyName,
 } from '@/domain/location';
 import { samplePlaces } from '@/sources/sample/places';
@@ -18,8 +19,6 @@ import { changeSettings, useSettings } from './settings';
 
 // One record a place, so that no failed read or write can cost the whole list.
 const PREFIX = 'place/';
-
-export type PlaceProblem = 'emptyName' | 'longName' | 'tooMany';
 
 /** In the user's order, with the current position first. */
 export const usePlaces = create<{ places: Location[] }>(() => ({ places: [] }));
@@ -88,7 +87,7 @@ export function movePlace(id: string, steps: number): void {
   const from = places.findIndex((place) => place.id === id);
   if (from < 0) return;
   places.splice(Math.max(0, from + steps), 0, ...places.splice(from, 1));
-  putPlaces(places.map((place, order) => ({ ...place, order })));
+  putPlaces(places.flatMap((place, order) => (place.order === order ? [] : { ...place, order })));
 }
 
 /** Whatever is cached for the place goes with it: see `placeCache`. */
@@ -96,6 +95,9 @@ export function deletePlace(id: string): void {
   setPlaces(allPlaces().filter((place) => place.id !== id));
   void removeRecord(PREFIX + id);
 }
+
+/** Undoes `deletePlace`. The forecast is fetched afresh. */
+export const restorePlace = (place: Location): void => putPlaces([place]);
 
 export function addSamplePlaces(): void {
   const [first] = samplePlaces().map(addPlace);

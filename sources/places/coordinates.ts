@@ -10,6 +10,9 @@ interface Angle {
   axis: Axis | null;
   /** Minutes or seconds of 60 or more. */
   overflows: boolean;
+  partCount: number;
+  /** Has a degree sign or a compass letter, which shows where it ends. */
+  marked: boolean;
 }
 
 const MAX_LENGTH = 100;
@@ -42,6 +45,8 @@ function readAngle(text: string): Angle | null {
     degrees: sign === '-' || letter === 'S' || letter === 'W' ? -size : size,
     axis: letter ? ('NS'.includes(letter) ? 'lat' : 'lon') : null,
     overflows: parts.slice(1).some((part) => Number(part) >= 60),
+    partCount: parts.length,
+    marked: Boolean(letter) || text.includes('°'),
   };
 }
 
@@ -62,7 +67,9 @@ function readingsOf(text: string): (Coordinates | CoordinateProblem)[] {
     const atBoundary = /[NSEW"']$/.test(left) || /^[ ,;/+\-NSEW]/.test(right);
     const first = atBoundary && readAngle(left.trim());
     const second = first && readAngle(right.replace(/^ ?[,;/]? ?/, ''));
-    return first && second ? [pairUp(first, second)] : [];
+    if (!first || !second) return [];
+    const alike = first.partCount === second.partCount || (first.marked && second.marked);
+    return alike ? [pairUp(first, second)] : [];
   });
 }
 

@@ -1,5 +1,5 @@
 // Places come from an index that ships with the app, so no search or position leaves the device.
 export { type CoordinateProblem, parseCoordinates } from './coordinates';
 export { draftOfPoint, draftOfTown } from './drafts';
-export { MAX_QUERY_LENGTH, searchTowns } from './search';
+export { searchTowns } from './search';
 export { listTowns, loadPlaceIndex, type PlaceIndex, type Town } from './towns';

@@ -1,7 +1,7 @@
 import { plainWords, spelledOut } from './spelling';
 import { type Area, countryOf, type PlaceIndex, type Town } from './towns';
 
-export const MAX_QUERY_LENGTH = 100;
+const MAX_QUERY_LENGTH = 100;
 const MAX_RESULTS = 20;
 
 // A town's likelihood is its population times these weights.

@@ -41,7 +41,7 @@ export class StationError extends Error {
   constructor(
     readonly problem: StationProblem,
     /** The credential that the provider objects to, where it says. */
-    readonly field?: CredentialField,
+    readonly field?: 'apiKey' | 'applicationKey' | 'clientSecret' | 'refreshToken',
   ) {
     super(`Station check failed: ${problem}`);
   }

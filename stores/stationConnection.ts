@@ -52,7 +52,11 @@ export function openConnection(provider: StationProvider): Connection {
     tried.set(fingerprint, credentials);
     const renewing = stationToRenew(provider);
 
-    async function save(listed: ListedStation, report: StationReport, { lat, lon }: Coordinates): Promise<ConnectionStep> {
+    async function save(
+      listed: ListedStation,
+      report: StationReport,
+      { lat, lon }: Coordinates,
+    ): Promise<ConnectionStep> {
       if (began !== cancellations) return { next: 'cancelled' };
       const earlier = renewing?.stationRef === listed.ref ? renewing : null;
       const station: Station = {
@@ -70,7 +74,10 @@ export function openConnection(provider: StationProvider): Connection {
         problem: null,
         failures: 0,
       };
-      await adoptStation(withReport(station, report), source.fields.length > 0 ? await credentials.read() : null);
+      await adoptStation(
+        withReport(station, report),
+        source.fields.length > 0 ? await credentials.read() : null,
+      );
       tried.clear();
       return { next: 'done' };
     }

@@ -1,5 +1,11 @@
 import { storedCredentials } from '@/device/credentials';
-import { asStationError, isSampleStation, needsCredentials, type Station, withReport } from '@/domain/station';
+import {
+  asStationError,
+  isSampleStation,
+  needsCredentials,
+  type Station,
+  withReport,
+} from '@/domain/station';
 import { isOlderThan, MINUTE } from '@/domain/time';
 import { STATION_SOURCES } from '@/sources/stations';
 import type { SampleAnswer } from '@/sources/stations/sample';

@@ -1,9 +1,16 @@
 // The stored station, and the order of steps that keeps it and its secret in agreement through a crash.
 import { create } from 'zustand';
 
-import { eraseSecretsExcept, type Secret, storeSecret } from '@/device/credentials';
+import { eraseSecretsExcept, type Secret, storedCredentials, storeSecret } from '@/device/credentials';
 import { takeTurns } from '@/device/inTurn';
-import { CREDENTIAL_REFS, type Station, StationError, stationSchema } from '@/domain/station';
+import {
+  asStationError,
+  CREDENTIAL_REFS,
+  needsCredentials,
+  type Station,
+  StationError,
+  stationSchema,
+} from '@/domain/station';
 
 import { advanceClock } from './clock';
 import { loadRecord, removeRecord, saveRecord } from './persistence';
@@ -31,13 +38,25 @@ async function sweep(): Promise<void> {
 }
 
 /** Tries again to erase what an earlier install or an interrupted change left in the keystore. */
-export const sweepLeftovers = (): Promise<void> => inTurn(async () => (mayHaveLeftovers ? sweep() : undefined));
+export const sweepLeftovers = (): Promise<void> =>
+  inTurn(async () => (mayHaveLeftovers ? sweep() : undefined));
 
 export async function loadStation(): Promise<void> {
   const { state, value } = await loadRecord(KEY, stationSchema);
   useStation.setState({ station: value });
   recordIsKnown = state !== 'unreadable' && state !== 'newer';
   if (recordIsKnown) void inTurn(sweep);
+  if (value && !needsCredentials(value))
+    storedCredentials(value)
+      .read()
+      .catch((error: unknown) => noteIfMissing(value, error));
+}
+
+/** A station restored without its secret asks for it at once, and not when its next check is due. */
+function noteIfMissing({ id }: Station, error: unknown): void {
+  const { problem } = asStationError(error);
+  if (problem === 'missing' && connectedStation()?.id === id)
+    void changeStation((station) => ({ ...station, problem }));
 }
 
 export function changeStation(change: (station: Station) => Station): Promise<void> {

@@ -1,14 +1,3 @@
-import type { ReactNode } from 'react';
+import { deferred } from '@/components/kit/deferred';
 
-import { Action } from '@/components/kit/Action';
-import { Page } from '@/components/kit/Page';
-import { t } from '@/locales/i18n';
-import { addSamplePlaces } from '@/stores/places';
-
-export default function Route(): ReactNode {
-  return (
-    <Page title={t('tabs.station')}>
-      <Action label={t('trySamples')} onPress={addSamplePlaces} />
-    </Page>
-  );
-}
+export default deferred(async () => (await import('@/components/station/StationScreen')).StationScreen);

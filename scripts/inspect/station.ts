@@ -1,4 +1,11 @@
-import { asStationError, NO_REPORT, reportTime, type StationError, type StationReport, statusAfter } from '@/domain/station';
+import {
+  asStationError,
+  NO_REPORT,
+  reportTime,
+  type StationError,
+  type StationReport,
+  statusAfter,
+} from '@/domain/station';
 import * as ambient from '@/sources/stations/ambient/answers';
 import * as davis from '@/sources/stations/davis/answers';
 import * as netatmo from '@/sources/stations/netatmo/answers';
@@ -39,7 +46,8 @@ const READERS: Record<string, Reader> = {
 export function describeAnswer(provider: string | undefined, body: unknown): Record<string, unknown> {
   const reader = choose('provider', READERS, provider);
   const refusal = reader.complaint(body);
-  if (refusal) throw new Error(`This is an error answer (${refusal.problem}): ${statusAfter(refusal.problem)}`);
+  if (refusal)
+    throw new Error(`This is an error answer (${refusal.problem}): ${statusAfter(refusal.problem)}`);
 
   let answer;
   try {
@@ -67,4 +75,5 @@ export function describeAnswer(provider: string | undefined, body: unknown): Rec
   };
 }
 
-export const inspect = ({ args: [provider, file] }: Invocation): unknown => describeAnswer(provider, readJson(file));
+export const inspect = ({ args: [provider, file] }: Invocation): unknown =>
+  describeAnswer(provider, readJson(file));

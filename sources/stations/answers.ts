@@ -36,7 +36,10 @@ export const epochSeconds: Field = z.pipe(
   epochMs as z.ZodMiniType<Measurement, Measurement>,
 );
 
-export const identifier = z.pipe(z.union([z.int(), z.string().check(z.regex(/^[\w:-]{1,64}$/))]), z.transform(String));
+export const identifier = z.pipe(
+  z.union([z.int(), z.string().check(z.regex(/^[\w:-]{1,64}$/))]),
+  z.transform(String),
+);
 
 export function parseAnswer<T>(schema: z.ZodMiniType<T>, body: unknown): T {
   const result = schema.safeParse(body);

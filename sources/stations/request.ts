@@ -49,7 +49,9 @@ export function askerFor({ origin, gapMs, complaint }: Provider): Ask {
     await inTurn(keepGap);
     const url = origin + path + (query ? `?${formEncoded(query)}` : '');
     const { status, text } = await send(url, request).catch((error: unknown) => {
-      throw new StationError(error instanceof HttpError && error.failure === 'timeout' ? 'timeout' : 'network');
+      throw new StationError(
+        error instanceof HttpError && error.failure === 'timeout' ? 'timeout' : 'network',
+      );
     });
     if (status === 204) throw new StationError('silent');
     const body = jsonOrNothing(text);

@@ -4,7 +4,19 @@ import { possible } from '@/domain/forecast';
 import { NO_REPORT, StationError, type StationReport } from '@/domain/station';
 
 import { number, orNull, text } from '../../lenient';
-import { epochMs, fahrenheit, identifier, inches, inHg, mph, parseAnswer, parseList, pm25Of, positionOf, readingOf } from '../answers';
+import {
+  epochMs,
+  fahrenheit,
+  identifier,
+  inches,
+  inHg,
+  mph,
+  parseAnswer,
+  parseList,
+  pm25Of,
+  positionOf,
+  readingOf,
+} from '../answers';
 import type { ListedStation } from '../types';
 
 // Indoor sensors have names of their own (`tempinf`, `pm25_in`), and `hourlyrainin` is a rate.

@@ -4,7 +4,20 @@ import { possible } from '@/domain/forecast';
 import { StationError, type StationReport } from '@/domain/station';
 
 import { listOrEmpty, number, text } from '../../lenient';
-import { epochSeconds, fahrenheit, identifier, inHg, mph, parseAnswer, parseList, pm25Of, positionOf, problemOfStatus, readingOf, type SensorValues } from '../answers';
+import {
+  epochSeconds,
+  fahrenheit,
+  identifier,
+  inHg,
+  mph,
+  parseAnswer,
+  parseList,
+  pm25Of,
+  positionOf,
+  problemOfStatus,
+  readingOf,
+  type SensorValues,
+} from '../answers';
 import type { ListedStation } from '../types';
 
 const stationSchema = z.object({
@@ -73,7 +86,11 @@ const outdoorValues = (record: SensorRecord): SensorValues => ({
   tempC: record.temp_out ?? record.temp,
   rh: record.hum_out ?? record.hum,
   dewC: record.dew_point,
-  windMs: record.wind_speed_avg_last_10_min ?? record.wind_speed_10_min_avg ?? record.wind_speed_last ?? record.wind_speed,
+  windMs:
+    record.wind_speed_avg_last_10_min ??
+    record.wind_speed_10_min_avg ??
+    record.wind_speed_last ??
+    record.wind_speed,
   gustMs: record.wind_speed_hi_last_10_min ?? record.wind_gust_10_min,
   windDirDeg: record.wind_dir_scalar_avg_last_10_min ?? record.wind_dir_last ?? record.wind_dir,
   pressureHpa: record.bar,
@@ -101,7 +118,11 @@ export function parseReport(body: unknown): StationReport {
     reading,
     rain24hMm: possible('precipMm', rain?.rainfall_last_24_hr_mm ?? rain?.rain_24_hr_mm),
     pm25: air
-      ? pm25Of(air.last_report_time ?? air.ts, { nowcast: air.pm_2p5_nowcast, hourMean: air.pm_2p5_1_hour, latest: air.pm_2p5 })
+      ? pm25Of(air.last_report_time ?? air.ts, {
+          nowcast: air.pm_2p5_nowcast,
+          hourMean: air.pm_2p5_1_hour,
+          latest: air.pm_2p5,
+        })
       : null,
   };
 }

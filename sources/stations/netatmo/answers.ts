@@ -43,11 +43,17 @@ const WIND_GAUGE = 'NAModule2';
 function readingOfDevice(device: z.infer<typeof deviceSchema>): Obs | null {
   const [outdoor, wind, base] = [OUTDOOR_MODULE, WIND_GAUGE, BASE].map(
     (type) =>
-      [device, ...device.modules].find((part) => part.type === type && part.reachable !== false)?.dashboard_data,
+      [device, ...device.modules].find((part) => part.type === type && part.reachable !== false)
+        ?.dashboard_data,
   );
   return readingOf(
     { time: outdoor?.time_utc ?? null, tempC: outdoor?.Temperature, rh: outdoor?.Humidity },
-    { time: wind?.time_utc ?? null, windMs: wind?.WindStrength, gustMs: wind?.GustStrength, windDirDeg: wind?.WindAngle },
+    {
+      time: wind?.time_utc ?? null,
+      windMs: wind?.WindStrength,
+      gustMs: wind?.GustStrength,
+      windDirDeg: wind?.WindAngle,
+    },
     { time: base?.time_utc ?? null, pressureHpa: base?.Pressure },
   );
 }

@@ -4,7 +4,18 @@ import type { Measurement } from '@/domain/numbers';
 import { NO_REPORT, StationError } from '@/domain/station';
 
 import { number, orNull, text } from '../../lenient';
-import { epochSeconds, fahrenheit, identifier, inHg, kmh, mph, parseAnswer, parseList, positionOf, readingOf } from '../answers';
+import {
+  epochSeconds,
+  fahrenheit,
+  identifier,
+  inHg,
+  kmh,
+  mph,
+  parseAnswer,
+  parseList,
+  positionOf,
+  readingOf,
+} from '../answers';
 import type { ListedStation } from '../types';
 
 type Field = z.ZodMiniType<Measurement>;
@@ -53,7 +64,9 @@ export function parseStation(body: unknown): ListedStation {
   };
 }
 
-const badKeySchema = z.object({ errors: z.tuple([z.object({ error: z.object({ code: z.literal('CDN-0001') }) })]) });
+const badKeySchema = z.object({
+  errors: z.tuple([z.object({ error: z.object({ code: z.literal('CDN-0001') }) })]),
+});
 
 export const complaint = (body: unknown): StationError | null =>
   badKeySchema.safeParse(body).success ? new StationError('refused', 'apiKey') : null;

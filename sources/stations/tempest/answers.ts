@@ -3,7 +3,15 @@ import * as z from 'zod/mini';
 import { NO_REPORT, StationError, type StationReport } from '@/domain/station';
 
 import { number, text } from '../../lenient';
-import { epochSeconds, identifier, parseAnswer, parseList, positionOf, problemOfStatus, readingOf } from '../answers';
+import {
+  epochSeconds,
+  identifier,
+  parseAnswer,
+  parseList,
+  positionOf,
+  problemOfStatus,
+  readingOf,
+} from '../answers';
 import type { ListedStation } from '../types';
 
 const stationSchema = z.object({ station_id: identifier, name: text, latitude: number, longitude: number });
@@ -54,7 +62,8 @@ const INTERNAL_ERROR = 1;
 
 /** The body has a status of its own: 0 for success, else an HTTP status or a small number. */
 export function complaint(body: unknown): StationError | null {
-  const code = z.object({ status: z.object({ status_code: z.number() }) }).safeParse(body).data?.status.status_code ?? 0;
+  const code =
+    z.object({ status: z.object({ status_code: z.number() }) }).safeParse(body).data?.status.status_code ?? 0;
   if (code === INTERNAL_ERROR) return new StationError('outage');
   return code >= 400 ? new StationError(problemOfStatus(code)) : null;
 }

@@ -32,7 +32,7 @@ export function ProviderPicker(): ReactNode {
         <Section>
           <TaggedRow
             label={providerName('sample')}
-            tag={t('sample')}
+            tag={t('station.sampleTag')}
             onPress={() => openCredentialForm('sample')}
           />
           <Note>{t('station.sampleNote')}</Note>

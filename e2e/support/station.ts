@@ -20,4 +20,5 @@ export async function connectStation(app, { provider, keys } = { provider: 'samp
   await openCredentialForm(app, provider);
   await submitKeys(app, keys);
   await expect(app.page.getByTestId('station-status')).toBeVisible();
+  await expect(app.page).toHaveURL('/station');
 }

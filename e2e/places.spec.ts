@@ -13,8 +13,7 @@ const THREE = [PARADISE, CHICO, REDDING];
 
 const rows = (page) => page.getByTestId('place');
 const searchField = (page) => page.getByRole('textbox', { name: 'Add a place' });
-const expectHomeOf = (app, name) =>
-  expect(app.button(`${name}. Change place`)).toBeVisible();
+const expectHomeOf = (app, name) => expect(app.button(`${name}. Change place`)).toBeVisible();
 const expectOrder = (page, names) => expect(rows(page)).toHaveText(names.map((name) => new RegExp(name)));
 const storedText = (page) => page.evaluate(() => JSON.stringify(localStorage));
 

@@ -53,13 +53,13 @@ function WeatherList({ places, onDelete }: PlaceListProps): ReactNode {
         data={weathers}
         renderItem={({ item }) => <PlaceRow key={item.place.id} weather={item} onDelete={onDelete} />}
         ListHeaderComponent={
-          <View style={column}>
+          <View style={[column, styles.head]}>
             <PositionPrompt current={places.find((place) => place.isCurrent)} />
+            <ChipKey ratings={risks.map(dayRating)} modelHigher={risks.some((risk) => risk.modelHigher)} />
           </View>
         }
         ListFooterComponent={
           <View style={[column, styles.foot]}>
-            <ChipKey ratings={risks.map(dayRating)} modelHigher={risks.some((risk) => risk.modelHigher)} />
             <Note>{t('places.hint')}</Note>
           </View>
         }
@@ -84,5 +84,6 @@ export function PlaceList(props: PlaceListProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  foot: { paddingTop: 12, paddingBottom: SECTION_GAP, gap: 8 },
+  head: { gap: 8 },
+  foot: { paddingTop: 12, paddingBottom: SECTION_GAP },
 });

@@ -38,7 +38,6 @@ export const PlaceRow = memo(function PlaceRow({ weather, onDelete }: PlaceRowPr
   const { place, current, today, alerts } = weather;
   const { selected, alertLine, tags, note, label } = useRowWording(weather);
   const actions = placeActions(place, onDelete);
-  const size = tight ? 'value' : 'row';
   const alertColor = alerts[0] && severityColor(alerts[0].severity, palette);
   // In a browser, a drag with the mouse ends in a click.
   const swiped = useRef(false);
@@ -65,7 +64,7 @@ export const PlaceRow = memo(function PlaceRow({ weather, onDelete }: PlaceRowPr
       >
         <View style={[styles.words, { flexBasis: ems(170, fontScale) }]}>
           {place.isCurrent && <Txt size="caption">{t('places.position.mine')}</Txt>}
-          <Txt size={size} style={selected && styles.underlined}>
+          <Txt size="value" style={selected && styles.underlined}>
             {place.name}
           </Txt>
           {alertLine && (
@@ -86,7 +85,7 @@ export const PlaceRow = memo(function PlaceRow({ weather, onDelete }: PlaceRowPr
           )}
         </View>
         <View style={styles.values}>
-          <Txt size={size} muted={weather.stale}>
+          <Txt size={tight ? 'value' : 'row'} muted={weather.stale}>
             {formatTemp(current.tempC, units)}
           </Txt>
           <FireChip rating={dayRating(today.fire)} modelHigher={today.fire.modelHigher} />

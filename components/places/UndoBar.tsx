@@ -17,7 +17,7 @@ export function UndoBar({ name, onUndo }: { name: string; onUndo(): void }): Rea
   return (
     <View style={{ backgroundColor: ink }}>
       <View style={[column, styles.bar]}>
-        <Txt size="caption" role="alert" color={page} numberOfLines={2} style={styles.words}>
+        <Txt size="caption" role="alert" color={page} style={styles.words}>
           {words}
         </Txt>
         <Action size="body" color={page} label={t('places.edit.undo')} onPress={onUndo} />

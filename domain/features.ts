@@ -1,5 +1,7 @@
 import type { MultiPolygon, Point, Polygon } from 'geojson';
 
+import { MINUTE } from './time';
+
 /** What agencies keep records of, and so what a user's file can hold. */
 export const RECORD_KINDS = ['incident', 'perimeter', 'hotspot', 'smoke', 'burnScar'] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
@@ -11,13 +13,14 @@ export type FeatureGeometry = Point | Polygon | MultiPolygon;
 
 /** West, south, east, north. */
 export type Bounds = [number, number, number, number];
+export const WORLD: Bounds = [-180, -90, 180, 90];
 
 /** Lightest first. */
 export const DENSITIES = ['Light', 'Medium', 'Heavy'] as const;
 export type Density = (typeof DENSITIES)[number];
 export type ConfidenceClass = 'Low' | 'Nominal' | 'High';
 export type Stage = 'outOfControl' | 'beingHeld' | 'underControl' | 'fireOfNote' | 'out';
-export type Cause = 'human' | 'natural' | 'lightning' | 'undetermined';
+export type Cause = 'human' | 'natural' | 'lightning' | 'other' | 'undetermined';
 export type HeatSource = 'vegetation' | 'volcano' | 'static' | 'offshore';
 
 export type Agency =
@@ -94,6 +97,8 @@ export const drawnProps = ({ id, kind, origin, props }: MapFeature): DrawnProps 
   aqi: props.aqi ?? undefined,
 });
 
+const CLOCK_DRIFT = 5 * MINUTE;
+
 export const ACRES_PER_HECTARE = 2.4710538;
 
 export const isFire = ({ kind }: MapFeature): boolean => kind === 'incident' || kind === 'perimeter';
@@ -105,5 +110,11 @@ export function recordTime({ props }: MapFeature): number | null {
   return latest === 0 ? null : latest;
 }
 
+/** A date after the records reached the device is a slip, and says nothing of their age. */
 export const newestTime = (features: readonly MapFeature[]): number | null =>
-  features.reduce((newest, feature) => Math.max(newest, recordTime(feature) ?? 0), 0) || null;
+  features.reduce((newest, feature) => Math.max(newest, pastTime(feature)), 0) || null;
+
+function pastTime(feature: MapFeature): number {
+  const time = recordTime(feature) ?? 0;
+  return time <= feature.fetchedAt + CLOCK_DRIFT ? time : 0;
+}

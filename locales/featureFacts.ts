@@ -67,10 +67,10 @@ function moment(field: Field, time: Measurement | undefined, { times }: FactCont
 }
 
 /** A calendar date is the same in every zone. */
-const discovery = ({ detectedAt, dateOnly }: FeatureProps, context: FactContext): FeatureFact =>
+const start = (field: Field, { detectedAt, dateOnly }: FeatureProps, context: FactContext): FeatureFact =>
   dateOnly
-    ? fact('discovered', detectedAt, (date) => formatDate(date, { ...context.times, zone: 'UTC' }))
-    : moment('discovered', detectedAt, context);
+    ? fact(field, detectedAt, (date) => formatDate(date, { ...context.times, zone: 'UTC' }))
+    : moment(field, detectedAt, context);
 
 const cause = (props: FeatureProps): FeatureFact =>
   fact('cause', props.cause, (known) => t(`records.cause.${known}`));
@@ -78,7 +78,7 @@ const cause = (props: FeatureProps): FeatureFact =>
 const fireFacts = (props: FeatureProps, context: FactContext): FeatureFact[] => [
   size(props, context),
   ...progress(props),
-  discovery(props, context),
+  start('discovered', props, context),
   moment('updated', props.updatedAt, context),
   cause(props),
   fact('type', props.prescribed, (planned) => t(`records.type.${planned ? 'prescribed' : 'wild'}`)),
@@ -95,7 +95,7 @@ const FACTS: Record<FeatureKind, (props: FeatureProps, context: FactContext) => 
   incident: fireFacts,
   perimeter: (props, context) => [...fireFacts(props, context), moment('mapped', props.mappedAt, context)],
   hotspot: (props, context) => [
-    moment('detected', props.detectedAt, context),
+    start('detected', props, context),
     fact('confidence', props.confidence, (rating) =>
       typeof rating === 'number' ? formatPercent(rating) : t(`records.confidence.${rating}`),
     ),
@@ -109,13 +109,13 @@ const FACTS: Record<FeatureKind, (props: FeatureProps, context: FactContext) => 
   smoke: (props, context) => [
     fact('density', props.density, (density) => t(`records.density.${density}`)),
     fact('satellite', props.satellite, String),
-    moment('validFrom', props.detectedAt, context),
+    start('validFrom', props, context),
     moment('validUntil', props.validUntil, context),
   ],
   burnScar: (props, context) => [
     fact('year', props.year, String),
     size(props, context),
-    ...(props.detectedAt == null ? [] : [discovery(props, context)]),
+    ...(props.detectedAt == null ? [] : [start('discovered', props, context)]),
     ...(props.cause ? [cause(props)] : []),
   ],
   lightning: (props, context) => [

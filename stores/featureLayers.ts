@@ -7,6 +7,7 @@ import type { Coordinates } from '@/domain/geo';
 import type { Location } from '@/domain/location';
 import { featureSourcesFor } from '@/sources/features/choice';
 import { type Drawing, drawingOf } from '@/sources/features/drawing';
+import { ownRecordSource } from '@/sources/records';
 
 import { loadRecordFiles, useFireFeatures } from './fireFeatures';
 
@@ -68,7 +69,8 @@ async function buildLayer(kind: FeatureKind, parts: FeatureLayer['parts']): Prom
 async function fetchLayer(kind: FeatureKind, place: Location): Promise<FeatureLayer> {
   await loadRecordFiles();
   const held = useLayers.getState()[kind];
-  const sources = featureSourcesFor(kind, place, undefined);
+  const file = useFireFeatures.getState().files[kind];
+  const sources = featureSourcesFor(kind, place, file && ownRecordSource(file));
   try {
     const parts = await Promise.all(sources.map((source) => source.features(kind, place, Date.now())));
     const unchanged =

@@ -1,10 +1,11 @@
 const SLICE_MS = 30;
 
 /** Await the result between pieces of a long job, and the screen gets its turn every few frames. */
-export function createPacer(): () => Promise<void> {
+export function createPacer(): (beforePause?: () => void) => Promise<void> {
   let sliceStart = performance.now();
-  return async () => {
+  return async (beforePause) => {
     if (performance.now() - sliceStart < SLICE_MS) return;
+    beforePause?.();
     await new Promise((resolve) => setTimeout(resolve));
     sliceStart = performance.now();
   };

@@ -1,0 +1,15 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { PickedFile } from './pickFile';
+
+export async function pickFile(): Promise<PickedFile | null> {
+  const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
+  if (!asset?.file) return null;
+  const { file, uri } = asset;
+  return {
+    name: file.name,
+    size: file.size,
+    read: async () => new Uint8Array(await file.arrayBuffer()),
+    release: () => URL.revokeObjectURL(uri),
+  };
+}

@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Action } from '@/components/kit/Action';
-import { Page } from '@/components/kit/Page';
-import { t } from '@/locales/i18n';
-import { addSamplePlaces } from '@/stores/places';
+import { deferred } from '@/components/kit/deferred';
+import { WithPlace } from '@/components/shell/WithPlace';
 
-export default function Route(): ReactNode {
-  return (
-    <Page title={t('tabs.maps')}>
-      <Action label={t('trySamples')} onPress={addSamplePlaces} />
-    </Page>
-  );
+const MapsScreen = deferred(async () => (await import('@/components/map/MapsScreen')).loadMapsScreen());
+
+export default function MapsRoute(): ReactNode {
+  return <WithPlace screen={MapsScreen} />;
 }

@@ -16,11 +16,14 @@ export interface Written {
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const CLOCK = /^(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))? ?([ap]m)?$|^(\d{1,4})(?:[.,]0+)?$/;
+/** A spreadsheet can take 2130 for a quantity and write 2,130. */
+const GROUPED_CLOCK = /^([12])[.,\s'](?=\d{3}$)/;
 const OFFSET = / ?(?:z|(?:utc|gmt)? ?([+-])(\d\d):?(\d\d)?|utc|gmt)$/;
 
 /** "6:48 pm", or HHMM with or without its leading zeros. NaN for anything else. */
 export function parseClock(cell: unknown): number {
-  const [, hours, minutes, seconds = '0', half, packed] = CLOCK.exec(String(cell).toLowerCase()) ?? [];
+  const [, hours, minutes, seconds = '0', half, packed] =
+    CLOCK.exec(String(cell).toLowerCase().replace(GROUPED_CLOCK, '$1')) ?? [];
   const hour = packed ? Math.floor(Number(packed) / 100) : Number(hours);
   const minute = packed ? Number(packed) % 100 : Number(minutes);
   if (!(hour < (half ? 13 : 24) && minute < 60)) return NaN;
@@ -67,16 +70,26 @@ const SPELLINGS: [RegExp, (parts: string[], assumed?: DateOrder) => Pick<Written
   ],
 ];
 
+/** A spreadsheet cell that has lost its date format shows the days since this one. */
+const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
+
+function fromEpoch(time: number): Written {
+  const date = Math.floor(time / DAY) * DAY;
+  return { date, clock: time - date, offset: 0 };
+}
+
 /** The agencies' spellings and those of spreadsheets. `Date.parse` would guess, and differently on each engine. */
 export function parseDate(cell: unknown, assumed?: DateOrder): Written | null {
   const text = String(cell)
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /, '');
-  if (/^(-?\d{11,13}|0)$/.test(text)) {
-    const date = Math.floor(Number(text) / DAY) * DAY;
-    return { date, clock: Number(text) - date, offset: 0 };
-  }
+  if (/^(-?\d{11,13}|0)$/.test(text)) return fromEpoch(Number(text));
+  if (/^[12]\d{9}$/.test(text)) return fromEpoch(Number(text) * 1000);
+  if (/^[2-6]\d{4}$/.test(text))
+    return { date: SPREADSHEET_EPOCH + Number(text) * DAY, clock: null, offset: 0 };
+  if (/^[2-6]\d{4}[.,]\d+$/.test(text))
+    return fromEpoch(SPREADSHEET_EPOCH + Math.round((Number(text.replace(',', '.')) * DAY) / 1000) * 1000);
   for (const [spelling, read] of SPELLINGS) {
     const match = spelling.exec(text);
     if (!match) continue;

@@ -2,6 +2,8 @@ import type { Position } from 'geojson';
 
 import type { FeatureGeometry } from '@/domain/features';
 
+import { parseNumber } from './numbers';
+
 /** From the file's coordinates to longitude and latitude. */
 export type Projection = (position: Position) => Position;
 
@@ -9,12 +11,12 @@ export type Projection = (position: Position) => Position;
 const WIDEST = { point: 180, outline: 360 };
 
 function degrees(value: unknown, widest: number, project?: Projection): Position | null {
-  if (!Array.isArray(value) || !Number.isFinite(value[0]) || !Number.isFinite(value[1])) return null;
-  const [lon = NaN, lat = NaN] = project ? project([value[0], value[1]]) : (value as Position);
+  if (!Array.isArray(value)) return null;
+  const [x, y] = [parseNumber(value[0], '.'), parseNumber(value[1], '.')];
   // 0, 0 is how some systems write "no position".
-  return Math.abs(lon) <= widest && Math.abs(lat) <= 90 && (value[0] !== 0 || value[1] !== 0)
-    ? [lon, lat]
-    : null;
+  if (!Number.isFinite(x + y) || (x === 0 && y === 0)) return null;
+  const [lon = NaN, lat = NaN] = project ? project([x, y]) : [x, y];
+  return Math.abs(lon) <= widest && Math.abs(lat) <= 90 ? [lon, lat] : null;
 }
 
 /** Null unless every item can be read: an outline with a part missing would mislead. */

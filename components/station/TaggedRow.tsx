@@ -22,5 +22,5 @@ export function TaggedRow({ label, tag, ...press }: PressProps & { tag?: string 
 }
 
 const styles = StyleSheet.create({
-  words: { flexShrink: 1 },
+  words: { maxWidth: '100%' },
 });

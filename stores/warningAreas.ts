@@ -2,6 +2,7 @@ import type { MultiPolygon } from 'geojson';
 import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 
+import { hasStatus, HttpError } from '@/device/httpTypes';
 import { type Alert, rankAlerts } from '@/domain/alerts';
 import type { Location } from '@/domain/location';
 import { fetchZoneOutline } from '@/sources/nws/zones';
@@ -39,9 +40,10 @@ async function loadOutlines(zones: readonly string[]): Promise<void> {
     for (let zone = waiting.shift(); zone; zone = waiting.shift()) {
       try {
         useOutlines.setState({ [zone]: await fetchZoneOutline(zone) });
-      } catch {
-        // One alert can name dozens of zones: each failure ends a worker, and the last gives up the rest.
-        return mark([zone], 'failed');
+      } catch (error) {
+        mark([zone], 'failed');
+        // One alert can name dozens of zones, and an outage would fail them all in turn.
+        if (error instanceof HttpError && !hasStatus(error, 404)) return;
       }
     }
   };

@@ -40,7 +40,7 @@ export function Timeline({ layer, imagery, playback, zone }: TimelineProps): Rea
   if (!frame) return null;
 
   const time = formatMoment(frame.time, times);
-  const forecast = isForecast(frame, times.now) && t('map.timeline.forecast');
+  const forecast = isForecast(frame, Math.max(times.now, imagery.fetchedAt)) && t('map.timeline.forecast');
   const [start, end] = [frames[0], frames.at(-1)].map((edge) => formatMoment((edge ?? frame).time, times));
   return (
     <View testID="timeline" style={[styles.timeline, { backgroundColor: page, borderColor: ink }]}>
@@ -66,7 +66,9 @@ export function Timeline({ layer, imagery, playback, zone }: TimelineProps): Rea
         />
         <View style={styles.track}>
           <Slider
-            aria-label={t('map.timeline.label')}
+            // The phone's slider is a bare native view, which reads no aria-* props.
+            accessibilityLabel={t('map.timeline.label')}
+            accessibilityValue={{ text: spoken(time, forecast) }}
             aria-valuemin={0}
             aria-valuemax={frames.length - 1}
             aria-valuenow={index}

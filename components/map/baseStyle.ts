@@ -11,7 +11,8 @@ import { DEEPEST_TILES } from '@/domain/mapView';
 import { DARK, type Palette } from '../kit/theme';
 import { anchorOf, AREA_SLOTS, POINT_SLOTS, type Slot } from './scene';
 
-export const FONT = ['PublicSans'];
+// Android's bridge reads any list that starts with a string as an expression.
+export const FONT: ExpressionSpecification = ['literal', ['PublicSans']];
 
 /** How the map is coloured. `earth` is the true-colour ground under satellite pictures. */
 export interface MapLook {

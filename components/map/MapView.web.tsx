@@ -45,6 +45,8 @@ export function MapView({ baseStyle, drawn, goal, label, onMove, onTap, onFail }
         maxPitch: 0,
         dragRotate: false,
         attributionControl: false,
+        // Fading labels would repaint the map without pause while the timeline plays.
+        fadeDuration: 0,
         locale: { 'Map.Title': label },
       });
     } catch {

@@ -10,6 +10,7 @@ const sampleSource = async (): Promise<Agency> => (await import('./sample')).sam
 // Sources that few places need are loaded on first use, to keep start-up short.
 const AGENCIES: Partial<Record<Country, () => Promise<Agency>>> = {
   US: async () => nwsSource,
+  CA: async () => (await import('./eccc')).ecccSource,
 };
 
 /** How to load the place's source, or nothing where it has none. */

@@ -101,6 +101,10 @@ const CLOCK_DRIFT = 5 * MINUTE;
 
 export const ACRES_PER_HECTARE = 2.4710538;
 
+/** Heavier smoke weighs more; all else is -1. */
+export const smokeWeight = ({ props }: MapFeature): number =>
+  props.density ? DENSITIES.indexOf(props.density) : -1;
+
 export const isFire = ({ kind }: MapFeature): boolean => kind === 'incident' || kind === 'perimeter';
 
 /** The latest moment that the record itself speaks of. */

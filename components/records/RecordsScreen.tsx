@@ -28,6 +28,7 @@ export function RecordsScreen(): ReactNode {
       <Section>
         <Txt>{t('records.files.intro')}</Txt>
         <Action
+          size="value"
           label={t('records.files.open')}
           disabled={opening.step === 'reading'}
           onPress={() => void openRecordFile()}

@@ -1,6 +1,6 @@
 import { area } from '@turf/area';
 
-import { type Bounds, DENSITIES, type MapFeature } from '../features';
+import { type Bounds, DENSITIES, type MapFeature, smokeWeight } from '../features';
 import { type Coordinates, radians } from '../geo';
 import { boundsOf, KM_PER_DEGREE, kmTo, wrapped } from './geometry';
 
@@ -50,7 +50,9 @@ const measured = (indexes: readonly FeatureIndex[], bounds: Bounds, from: Coordi
 
 /** Nearest first. */
 export const findInBounds = (indexes: readonly FeatureIndex[], bounds: Bounds, from: Coordinates): Found[] =>
-  measured(indexes, bounds, from).sort((a, b) => a.km - b.km);
+  measured(indexes, bounds, from).sort(
+    (a, b) => a.km - b.km || smokeWeight(b.feature) - smokeWeight(a.feature),
+  );
 
 /** Nearest first. */
 export function findAround(indexes: readonly FeatureIndex[], point: Coordinates, radiusKm: number): Found[] {
@@ -76,12 +78,15 @@ export function findTapped(
 ): MapFeature[] {
   const ranked = findAround(indexes, { lat: tap.lat, lon: wrapped(tap.lon) }, reachKm).map(
     ({ feature, km }) => {
-      const { kind, geometry, props } = feature;
+      const { kind, geometry } = feature;
       // A marker is wider than a hotspot's dot, and must be reachable in a crowd of them.
       if (geometry.type === 'Point')
         return { feature, tier: 0, size: kind === 'hotspot' ? km : km - reachKm / 3 };
-      const weight = props.density ? DENSITIES.indexOf(props.density) : -1;
-      return { feature, tier: kind === 'smoke' ? 1 + DENSITIES.length - weight : 1, size: area(geometry) };
+      return {
+        feature,
+        tier: kind === 'smoke' ? 1 + DENSITIES.length - smokeWeight(feature) : 1,
+        size: area(geometry),
+      };
     },
   );
   return ranked.sort((a, b) => a.tier - b.tier || a.size - b.size).map(({ feature }) => feature);

@@ -2,12 +2,12 @@ import type { Feature, FeatureCollection } from 'geojson';
 
 import { publishForMap } from '@/device/blobs';
 import {
-  DENSITIES,
   type DrawnProps,
   drawnProps,
   type FeatureGeometry,
   type FeatureKind,
   type MapFeature,
+  smokeWeight,
 } from '@/domain/features';
 
 import { createPacer } from './pacer';
@@ -30,8 +30,6 @@ function cornerCount({ geometry }: MapFeature): number {
   return rings.reduce((sum, ring) => sum + ring.length, 0);
 }
 
-const weight = ({ props }: MapFeature): number => (props.density ? DENSITIES.indexOf(props.density) : -1);
-
 async function* asText(features: readonly MapFeature[]): AsyncGenerator<string> {
   const pace = createPacer();
   yield '{"type":"FeatureCollection","features":[';
@@ -51,7 +49,7 @@ async function* asText(features: readonly MapFeature[]): AsyncGenerator<string> 
 
 export async function drawingOf(kind: FeatureKind, features: readonly MapFeature[]): Promise<Drawing> {
   // The map draws in order, and the heaviest smoke belongs on top.
-  const ordered = kind === 'smoke' ? [...features].sort((a, b) => weight(a) - weight(b)) : features;
+  const ordered = kind === 'smoke' ? [...features].sort((a, b) => smokeWeight(a) - smokeWeight(b)) : features;
   const corners = ordered.reduce((sum, feature) => sum + cornerCount(feature), 0);
   return corners <= INLINE_LIMIT
     ? { type: 'FeatureCollection', features: ordered.map(drawn) }

@@ -7,7 +7,7 @@ const { npm_command: command, npm_config_local_prefix: startedIn = root } = proc
 
 // From a git URL, npm runs this in a clone of its own, on behalf of another folder.
 if (['pack', 'publish'].includes(command) || path.resolve(startedIn) !== root) {
-  execSync('node scripts/ensure-installed.js && tsx scripts/desktop/build.ts', {
+  execSync('npm run -s build:desktop', {
     cwd: root,
     stdio: ['ignore', 2, 2],
   });

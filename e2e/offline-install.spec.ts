@@ -14,6 +14,7 @@ const SCRIPTS = '_expo/static/js/web';
 
 /** A server of the test's own, with a copy of the build, so that it can be stopped or updated. */
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
   site: async ({}, provide, testInfo) => {
     const folder = testInfo.outputPath('site');
     cpSync('dist/web', folder, { recursive: true });

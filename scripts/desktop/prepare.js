@@ -3,12 +3,15 @@ const { execSync } = require('node:child_process');
 const path = require('node:path');
 
 const root = path.join(__dirname, '..', '..');
-const { npm_command: command, npm_config_local_prefix: startedIn = root } = process.env;
-
+const isPacking = ['pack', 'publish'].includes(process.env.npm_command);
 // From a git URL, npm runs this in a clone of its own, on behalf of another folder.
-if (['pack', 'publish'].includes(command) || path.resolve(startedIn) !== root) {
+const isForAnotherFolder = path.resolve(process.env.npm_config_local_prefix ?? root) !== root;
+
+if (isPacking || isForAnotherFolder) {
   execSync('npm run -s build:desktop', {
     cwd: root,
     stdio: ['ignore', 2, 2],
+    // The build's own installs belong in the clone, even when the app's is global.
+    env: { ...process.env, npm_config_global: 'false' },
   });
 }

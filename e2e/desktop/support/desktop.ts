@@ -130,6 +130,7 @@ class Desktop {
 }
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
   computer: async ({}, provide) => {
     const computer = new Computer();
     await computer.boot();

@@ -1,8 +1,10 @@
 import 'expo-router/entry';
 
 import { runInBackground } from '@/device/background';
+import { answerWidgetRequests } from '@/device/glance/widgetTask';
 import { refreshInBackground } from '@/stores/scheduler';
 import { loadStoredState } from '@/stores/startup';
 
 void loadStoredState();
 runInBackground(refreshInBackground);
+answerWidgetRequests();

@@ -107,7 +107,7 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
           {text(hour.label, 'caption2', colors.muted)}
           {text(hour.temperature, 'callout')}
           {text(hour.level, 'caption2', hour.color)}
-          {text(hour.source, 'caption2', colors.muted) ?? gap}
+          {text(hour.source, 'caption2', colors.muted)}
         </VStack>
       )),
     ]),
@@ -133,8 +133,8 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
       padding({ horizontal: onLockScreen ? 0 : 14, vertical: onLockScreen ? 0 : 10 }),
       frame({ maxWidth: 1000, maxHeight: 1000, alignment: 'topLeading' }),
       // iOS 16 has no container background.
-      background(inColor ? colors.page : 'clear'),
-      containerBackground(onLockScreen ? 'clear' : colors.page, 'widget'),
+      background(inColor ? colors.page : '#00000000'),
+      containerBackground(onLockScreen ? '#00000000' : colors.page, 'widget'),
       dynamicTypeSize({ max: 'xxLarge' }),
       widgetURL(glance.link),
       accessibilityElement('ignore'),

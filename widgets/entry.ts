@@ -13,6 +13,8 @@ import { formatHour, formatMoment, type TimeContext } from '@/locales/times';
 import { dotted, formatCondition, formatTemp, spoken } from '@/locales/values';
 
 const STRIP_HOURS = 4;
+/** Every entry repeats the headline, and the whole snapshot must fit in one message to the watch. */
+const HEADLINE_LENGTH = 160;
 
 export interface EntryContext {
   settings: Settings;
@@ -59,6 +61,11 @@ function hoursOf(weather: Weather, context: EntryContext, times: TimeContext): G
   });
 }
 
+const truncated = (text: string | null): string | null =>
+  text && text.length > HEADLINE_LENGTH
+    ? t('glance.cut', { text: [...text].slice(0, HEADLINE_LENGTH).join('') })
+    : text;
+
 function alertOf({ alerts }: Weather, palette: Palette, times: TimeContext): GlanceWeather['alert'] {
   const [top] = alerts;
   if (!top) return null;
@@ -67,7 +74,7 @@ function alertOf({ alerts }: Weather, palette: Palette, times: TimeContext): Gla
   return {
     title: more > 0 ? t('glance.moreAlerts', { events, more }) : events,
     timing: formatAlertTiming(top, times),
-    headline: top.headline ?? top.summary,
+    headline: truncated(top.headline ?? top.summary),
     color: severityColor(top.severity, palette),
   };
 }

@@ -53,6 +53,15 @@ describe('the iOS project', () => {
     expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });
 
+  it('empties the HTTP cache, which would write station keys to disk', () => {
+    expect(read('ios/FireWeather/AppDelegate.swift')).toContain('diskCapacity: 0');
+  });
+
+  it('holds the base map as a folder', () => {
+    expect(project()).toContain('map in Resources');
+    expect(fs.readdirSync(path.join(copy, 'ios/FireWeather/map'))).not.toEqual([]);
+  });
+
   it('embeds a font whose PostScript name is the one that the app asks for', () => {
     const [file] = plist('FireWeather/Info.plist').UIAppFonts;
     const font = fs.readFileSync(require.resolve(`@expo-google-fonts/public-sans/400Regular/${file}`));
@@ -94,6 +103,10 @@ describe('the Android project', () => {
         (name) => `android.permission.${name}`,
       ),
     );
+  });
+
+  it('holds the base map', () => {
+    expect(fs.readdirSync(path.join(copy, main, 'assets/map'))).not.toEqual([]);
   });
 
   it('links no library that only iOS uses', () => {

@@ -49,7 +49,7 @@ async function openMap(place, base) {
   advanceClock();
   const MapsScreen = await loadMapsScreen();
   render(<MapsScreen place={place} />);
-  await screen.findByText(/Real major fires/, {}, { timeout: 20_000 });
+  await screen.findByText(/real major fires/, {}, { timeout: 20_000 });
   fireEvent.press(screen.getByRole('radio', { name: base }));
   fireEvent.press(screen.getByRole('button', { name: 'Show map' }));
   layOut(screen.getByTestId('map-space'));

@@ -13,9 +13,9 @@ export function featureStatus(kind: FeatureKind, layer: FeatureLayer, now: numbe
   const age =
     layer.asOf === null ? t('map.state.undated') : t('map.state.newest', { age: formatAge(layer.asOf, now) });
   return dotted(
-    layer.bundled && t('map.state.bundled'),
     layer.own && t('map.state.own', { total: formatNumber(layer.parts[0]?.length ?? 0) }),
     layer.sample && t('map.state.madeUp'),
+    layer.bundled && t('map.state.bundled'),
     kind !== 'burnScar' && age,
   );
 }

@@ -10,6 +10,8 @@ import { timeMarks } from './axes';
 const LINE_HEIGHT = 18;
 /** The widest label, "12 PM", in line heights. */
 const LABEL_WIDTH = 2.5;
+/** How far the last label may reach into the page's margin. */
+const OVERHANG = 16;
 
 interface TimeAxisProps {
   hours: readonly number[];
@@ -23,6 +25,8 @@ export const TimeAxis = memo(function TimeAxis({ hours, times }: TimeAxisProps):
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const slot = width / hours.length;
   const labelWidth = LABEL_WIDTH * height;
+  const nudge = (index: number): number =>
+    Math.min(0, width + OVERHANG - (index + 0.5) * slot - labelWidth / 2);
 
   return (
     <View
@@ -36,7 +40,9 @@ export const TimeAxis = memo(function TimeAxis({ hours, times }: TimeAxisProps):
             style={[styles.mark, { left: (index + 0.5) * slot - labelWidth / 2, width: labelWidth }]}
           >
             <View style={[styles.tick, { backgroundColor: muted }]} />
-            <Note numberOfLines={1}>{label}</Note>
+            <Note numberOfLines={1} style={{ left: nudge(index) }}>
+              {label}
+            </Note>
           </View>
         ))}
     </View>

@@ -17,8 +17,10 @@ export async function serveFile(folder: string, url: string): Promise<Response> 
   try {
     const name = decodeURIComponent(new URL(url).pathname);
     // Normalising from the root drops any ".." that would leave the folder.
-    const file = path.join(folder, lookup(name) ? path.normalize(name) : 'index.html');
-    return new Response(await readFile(file), { headers: { 'Content-Type': lookup(file) ?? '' } });
+    const file = path.join(folder, path.extname(name) ? path.normalize(name) : 'index.html');
+    return new Response(await readFile(file), {
+      headers: { 'Content-Type': lookup(file) ?? 'application/octet-stream' },
+    });
   } catch {
     return new Response('Not found', { status: 404 });
   }

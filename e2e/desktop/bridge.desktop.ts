@@ -58,7 +58,7 @@ test('the window serves the web build and nothing beside it', async ({ desktop }
   const status = (path) => desktop.settle(async (path) => (await fetch(path)).status, path);
   expect(await status('/manifest.json')).toEqual({ value: 200 });
   expect(await status('/..%2Fdesktop%2Fmain.mjs')).toEqual({ value: 404 });
-  expect(await status('/missing.js')).toEqual({ value: 404 });
+  expect(await status('/missing.pbf')).toEqual({ value: 404 });
 });
 
 test('the bridge outlives a reload of an inner screen, and writes the snapshot', async ({

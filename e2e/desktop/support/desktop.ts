@@ -1,6 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { setTimeout } from 'node:timers/promises';
 
 import { test as base, expect } from '@playwright/test';
 
@@ -141,6 +142,8 @@ export const test = base.extend({
     const desktop = new Desktop(computer);
     await once(desktop.server.listen(0, '127.0.0.1'), 'listening');
     await provide(desktop);
+    // The screen is painted a moment after the page changes.
+    await setTimeout(1500);
     desktop.screenshot(testInfo.outputPath('window.png'));
     desktop.server.close();
     desktop.server.closeAllConnections();

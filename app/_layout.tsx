@@ -1,5 +1,5 @@
 import { CrashScreen } from '@/components/shell/DeadEnd';
 
-export { AppFrame as default } from '@/components/shell/AppFrame';
+export { ScreenStack as default } from '@/components/shell/Navigators';
 
 export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashScreen };

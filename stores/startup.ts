@@ -6,7 +6,10 @@ import { loadPlaces, selectedPlace } from './places';
 import { loadSettings } from './settings';
 import { loadStation } from './station';
 
-export const useStartup = create<{ ready: boolean }>(() => ({ ready: false }));
+/** `ready`: stored state has been read. `routed`: the router has drawn its first screen. */
+export const useStartup = create(() => ({ ready: false, routed: false }));
+
+export const noteRouted = (): void => useStartup.setState({ routed: true });
 
 export async function loadCachedWeather(id: string): Promise<void> {
   await Promise.all([forecasts.load(id), alertChecks.load(id)]);

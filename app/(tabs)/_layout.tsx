@@ -1,1 +1,1 @@
-export { SectionTabs as default } from '@/components/shell/SectionTabs';
+export { SectionTabs as default } from '@/components/shell/Navigators';

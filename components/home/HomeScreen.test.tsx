@@ -10,7 +10,6 @@ import { network } from '@/testing/network';
 import { nwsAlert, nwsMock } from '@/testing/nwsMock';
 
 import { FireCard } from '../fire/FireCard';
-import { noteFirstFrame } from '../kit/firstFrame';
 import { DayList } from './DayList';
 import { HomeScreen } from './HomeScreen';
 import { HourStrip } from './HourStrip';
@@ -21,7 +20,6 @@ afterEach(() => act(() => allPlaces().forEach(({ id }) => deletePlace(id))));
 async function showHome(draft) {
   const place = addPlace(aPlace(draft));
   render(<HomeScreen place={place} />);
-  noteFirstFrame();
   await act(() => jest.advanceTimersByTimeAsync(50));
   await act(() => settle(refreshNow('user')));
 }

@@ -12,7 +12,6 @@ import { AlertBanner } from '../alerts/AlertBanner';
 import { FireCard } from '../fire/FireCard';
 import { Action } from '../kit/Action';
 import { deferred } from '../kit/deferred';
-import { useIsPainted } from '../kit/firstFrame';
 import { IconButton } from '../kit/Icon';
 import { Page } from '../kit/Page';
 import { COLUMN_WIDTH, SECTION_GAP, useLayout, usePalette } from '../kit/theme';
@@ -25,11 +24,10 @@ import { UpdatedNotice } from './UpdatedNotice';
 const HoursAhead = deferred(async () => (await import('./HomeRest')).HoursAhead);
 const DaysAhead = deferred(async () => (await import('./HomeRest')).DaysAhead);
 
-export function HomeScreen({ place }: { place: Location }): ReactNode {
+export function HomeScreen({ place, topOnly }: { place: Location; topOnly?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { ink } = usePalette();
   const { wide } = useLayout();
-  const painted = useIsPainted();
   const weather = useWeather(place);
   const { snapshot, today, current } = weather;
   const [refreshing, setRefreshing] = useState(false);
@@ -61,10 +59,10 @@ export function HomeScreen({ place }: { place: Location }): ReactNode {
             <Action size="body" label={t('hideSample')} onPress={() => showSampleForecast(place.id, false)} />
           )}
           {(snapshot || today.fire.maxLevel) && <FireCard weather={weather} />}
-          {painted && <HoursAhead weather={weather} />}
+          {!topOnly && <HoursAhead weather={weather} />}
         </View>
         <View style={[styles.stack, wide && styles.column]}>
-          {painted && <DaysAhead weather={weather} />}
+          {!topOnly && <DaysAhead weather={weather} />}
         </View>
       </View>
     </Page>

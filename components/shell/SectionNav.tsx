@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,11 +17,11 @@ export function openSection(href: string): void {
 }
 
 /** The five sections: icons along the bottom, or a labelled sidebar. */
-export function SectionNav({ sidebar }: { sidebar?: boolean }): ReactNode {
+export function SectionNav({ pathname, sidebar }: { pathname: string; sidebar?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { ink, muted, page, faint } = usePalette();
   const insets = useSafeAreaInsets();
-  const open = sectionOf(usePathname());
+  const open = sectionOf(pathname);
   return (
     <View
       role="tablist"

@@ -1,0 +1,43 @@
+import { getLinkingURL } from 'expo-linking';
+import { ExpoRoot } from 'expo-router';
+import { ctx as routes } from 'expo-router/_ctx';
+import { type ReactNode, useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+
+import { i18n } from '@/locales/i18n';
+import { selectedPlace } from '@/stores/places';
+import { startScheduler } from '@/stores/scheduler';
+import { useStartup } from '@/stores/startup';
+
+import { FirstFrame } from './FirstFrame';
+
+/** No link, or one with no path. */
+const opensOnHome = (): boolean => /^(|https?:\/\/[^/]+\/?|[\w-]+:\/*)$/.test(getLinkingURL() ?? '');
+
+/** A timer set from a frame callback fires once that frame is drawn. A hidden page draws none. */
+const nextPaint = (): Promise<void> =>
+  new Promise((resolve) => {
+    requestAnimationFrame(() => setTimeout(resolve));
+    setTimeout(resolve, 500);
+  });
+
+/** Starting the router takes longer than drawing the forecast, so the forecast goes first. */
+function ForecastThenRouter(): ReactNode {
+  const { routed } = useStartup();
+  const [place] = useState(() => (opensOnHome() ? selectedPlace() : undefined));
+  const [routing, setRouting] = useState(!place);
+
+  useEffect(() => void nextPaint().then(() => setRouting(true)), []);
+  useEffect(() => (routing ? startScheduler() : undefined), [routing]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      {routing && <ExpoRoot context={routes} />}
+      {place && !routed && <FirstFrame place={place} />}
+    </I18nextProvider>
+  );
+}
+
+export function Launch(): ReactNode {
+  return useStartup((startup) => startup.ready) && <ForecastThenRouter />;
+}

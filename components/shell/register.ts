@@ -1,0 +1,8 @@
+// First, or Fast Refresh does not work in a browser.
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { Launch } from './Launch';
+
+registerRootComponent(Launch);

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SampleBand } from './Band';
@@ -44,6 +44,8 @@ export function Page({
       {scroll ? (
         <ScrollView
           refreshControl={refreshControl}
+          // So that a page of plain text can be scrolled by keyboard.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           indicatorStyle={palette === DARK ? 'white' : 'black'}
         >

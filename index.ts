@@ -1,4 +1,4 @@
-import 'expo-router/entry';
+import '@/components/shell/register';
 
 import { runInBackground } from '@/device/background';
 import { answerWidgetRequests } from '@/device/glance/widgetTask';

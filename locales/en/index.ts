@@ -9,7 +9,7 @@ import home from './home.json';
 import map from './map.json';
 import places from './places.json';
 import records from './records.json';
-import sample from './sample.json';
+import samples from './samples.json';
 import settings from './settings.json';
 import station from './station.json';
 import sun from './sun.json';
@@ -26,7 +26,7 @@ export const en = {
   map,
   places,
   records,
-  sample,
+  samples,
   settings,
   station,
   sun,

@@ -13,10 +13,10 @@ export function sampleAlerts(place: Location, now: number): Alert[] {
     endHour: number,
   ): Alert => ({
     ...blankAlert,
-    ...t(`sample.${kind}`, { returnObjects: true }),
+    ...t(`samples.${kind}`, { returnObjects: true }),
     id: `sample-${kind}`,
     source: place.country === 'US' ? 'US' : 'CA',
-    sender: t('sample.sender'),
+    sender: t('samples.sender'),
     severity,
     issuedAt: effective,
     effective,

@@ -8,4 +8,4 @@ export const samplePlaces = (): PlaceDraft[] =>
       { country: 'CA', lat: 50.6745, lon: -120.3273, zone: 'America/Vancouver' },
       { country: 'OTHER', lat: -34.1855, lon: 142.1625, zone: 'Australia/Melbourne' },
     ] as const
-  ).map((place) => ({ ...place, name: t(`sample.place.${place.country}`), sample: true }));
+  ).map((place) => ({ ...place, name: t(`samples.place.${place.country}`), sample: true }));

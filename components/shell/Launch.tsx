@@ -4,6 +4,7 @@ import { ctx as routes } from 'expo-router/_ctx';
 import { type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
+import { sharedCodeLoaded } from '@/device/sharedCode';
 import { i18n } from '@/locales/i18n';
 import { selectedPlace } from '@/stores/places';
 import { startScheduler } from '@/stores/scheduler';
@@ -25,9 +26,13 @@ const nextPaint = (): Promise<void> =>
 function ForecastThenRouter(): ReactNode {
   const { routed } = useStartup();
   const [place] = useState(() => (opensOnHome() ? selectedPlace() : undefined));
-  const [routing, setRouting] = useState(!place);
+  const [routing, setRouting] = useState(false);
 
-  useEffect(() => void nextPaint().then(() => setRouting(true)), []);
+  useEffect(() => {
+    void Promise.resolve(place && nextPaint())
+      .then(sharedCodeLoaded)
+      .then(() => setRouting(true));
+  }, [place]);
   useEffect(() => (routing ? startScheduler() : undefined), [routing]);
 
   return (

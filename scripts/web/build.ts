@@ -4,6 +4,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import { REGISTER_WORKER, writeServiceWorker } from './offline';
 import { contentSecurityPolicy } from './policy';
+import { withoutSharedScript } from './sharedCode';
 
 const FOLDER = 'dist/web';
 const PAGE = `${FOLDER}/index.html`;
@@ -17,5 +18,8 @@ if (status !== 0) process.exit(status ?? 1);
 
 const additions = `<meta http-equiv="Content-Security-Policy" content="${contentSecurityPolicy(REGISTER_WORKER)}" />
     <script>${REGISTER_WORKER}</script>`;
-writeFileSync(PAGE, readFileSync(PAGE, 'utf8').replace('<title>', `${additions}\n    <title>`));
+writeFileSync(
+  PAGE,
+  withoutSharedScript(readFileSync(PAGE, 'utf8')).replace('<title>', `${additions}\n    <title>`),
+);
 writeServiceWorker(FOLDER);

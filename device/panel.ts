@@ -1,6 +1,6 @@
 import { AccessibilityInfo, BackHandler, type View } from 'react-native';
 
-/** Calls `close` on the platform's way out of a panel: Back here, Escape in a browser. Returns how to stop. */
+/** Calls `close` on the platform's way out of a panel: Back, or Escape in a browser. Returns how to stop. */
 export function onDismiss(close: () => void): () => void {
   const listening = BackHandler.addEventListener('hardwareBackPress', () => (close(), true));
   return () => listening.remove();

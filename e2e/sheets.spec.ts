@@ -59,3 +59,18 @@ for (const [way, close] of Object.entries(WAYS_OUT))
     await close(page);
     await expect(sheet(page)).toHaveCount(0);
   });
+
+test("the browser's Back closes the sheet and stays on the map", async ({ app, page }) => {
+  await app.openSamples();
+  await app.goTo('Maps');
+  await app.button('Show map').click();
+  await app.button('Features in view').click();
+  await page.getByTestId('feature-list').getByRole('button').first().click();
+  await expect(sheet(page)).toBeVisible();
+
+  const browser = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await expect(sheet(page)).toBeHidden();
+  await expect(page.getByTestId('map')).toBeVisible();
+});

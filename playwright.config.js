@@ -15,6 +15,7 @@ module.exports = defineConfig({
   use: {
     baseURL: `http://127.0.0.1:${port}`,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 25_000,
     locale: 'en-US',
     // Far from every place in the tests, so that a use of the device's zone shows.
     timezoneId: 'Asia/Tokyo',

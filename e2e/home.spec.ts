@@ -67,8 +67,10 @@ test('acceptance 10: offline', async ({ app, page }) => {
   await expect(page.getByTestId('current')).toContainText('Forecast for 1 PM');
   await expect(page.getByTestId('alert-banner')).toBeHidden();
 
+  const retry = page.getByTestId('updated').getByRole('button', { name: 'Unavailable — tap to retry' });
+  await expect(retry).toBeVisible();
   app.answer(nwsMock({ now: NOW + DAY }));
-  await page.getByTestId('updated').getByRole('button', { name: 'Unavailable — tap to retry' }).click();
+  await retry.click();
   await expect(page.getByTestId('updated')).toBeHidden();
   await expect(page.getByTestId('alert-status')).toContainText(/No alerts as of 1:3\d PM/);
 });

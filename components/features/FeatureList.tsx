@@ -58,7 +58,7 @@ function FeatureRow({
   const { t } = useTranslation();
   const units = useUnits();
   const title = formatTitle(feature);
-  const sample = feature.origin === 'sample' && t('records.samples.tag');
+  const sample = feature.origin === 'sample' && t('sample');
   const where = [formatKind(feature), formatHeading(whereabouts(feature.geometry, place), units)];
   const gist = formatGist(feature, useNow());
   return (

@@ -84,7 +84,7 @@ export function FeatureSheet({
         <View ref={heading} accessible tabIndex={-1} aria-live="polite" style={styles.kind}>
           <Line>
             <Txt size="caption">{dotted(formatKind(feature), position)}</Txt>
-            {feature.origin === 'sample' && <Tag>{t('records.samples.tag')}</Tag>}
+            {feature.origin === 'sample' && <Tag>{t('sample')}</Tag>}
           </Line>
         </View>
         {total > 1 && (

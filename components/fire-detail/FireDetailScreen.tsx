@@ -16,7 +16,7 @@ import { Page } from '../kit/Page';
 import { Section } from '../kit/Section';
 import { COLUMN_WIDTH, useLayout } from '../kit/theme';
 import { useTimeContext } from '../kit/useWording';
-import { Columns } from './Columns';
+import { Columns } from '../kit/Columns';
 import { FireHours } from './FireHours';
 import { LevelLegend } from './LevelLegend';
 

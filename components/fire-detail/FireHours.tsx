@@ -10,7 +10,7 @@ import { formatDay } from '@/locales/times';
 import { Note } from '../kit/Note';
 import { Section } from '../kit/Section';
 import { useTimeContext, useUnits } from '../kit/useWording';
-import { Columns } from './Columns';
+import { Columns } from '../kit/Columns';
 import { FireChart } from './FireChart';
 import { HourHeadline } from './HourHeadline';
 import { MissedByPoints } from './MissedByPoints';

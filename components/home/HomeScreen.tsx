@@ -1,7 +1,7 @@
 import Refresh from '@material-design-icons/svg/filled/refresh.svg';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl } from 'react-native';
 
 import type { Location } from '@/domain/location';
 import { showSampleForecast } from '@/stores/forecasts';
@@ -11,10 +11,11 @@ import { useWeather } from '@/stores/weather';
 import { AlertBanner } from '../alerts/AlertBanner';
 import { FireCard } from '../fire/FireCard';
 import { Action } from '../kit/Action';
+import { Columns } from '../kit/Columns';
 import { deferred } from '../kit/deferred';
 import { IconButton } from '../kit/Icon';
 import { Page } from '../kit/Page';
-import { COLUMN_WIDTH, SECTION_GAP, useLayout, usePalette } from '../kit/theme';
+import { COLUMN_WIDTH, useLayout, usePalette } from '../kit/theme';
 import { CurrentReading } from './CurrentReading';
 import { NoForecast } from './NoForecast';
 import { PlaceSwitcher } from './PlaceSwitcher';
@@ -51,8 +52,8 @@ export function HomeScreen({ place, topOnly }: { place: Location; topOnly?: bool
         </>
       }
     >
-      <View style={wide ? styles.columns : styles.stack}>
-        <View style={[styles.stack, wide && styles.column]}>
+      <Columns>
+        <>
           {(snapshot || current.stationBlended) && <CurrentReading weather={weather} />}
           {!snapshot && <NoForecast place={place} />}
           {place.sampleForecast && (
@@ -60,17 +61,9 @@ export function HomeScreen({ place, topOnly }: { place: Location; topOnly?: bool
           )}
           {(snapshot || today.fire.maxLevel) && <FireCard weather={weather} />}
           {!topOnly && <HoursAhead weather={weather} />}
-        </View>
-        <View style={[styles.stack, wide && styles.column]}>
-          {!topOnly && <DaysAhead weather={weather} />}
-        </View>
-      </View>
+        </>
+        {!topOnly && <DaysAhead weather={weather} />}
+      </Columns>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  stack: { gap: SECTION_GAP },
-  columns: { flexDirection: 'row', gap: 56 },
-  column: { flex: 1, minWidth: 0 },
-});

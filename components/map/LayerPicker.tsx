@@ -97,7 +97,7 @@ function BaseLayers({ layers: { base, imagery }, onPick }: { layers: MapLayers; 
     <Section title={t('map.baseLayer')}>
       <View role="radiogroup" aria-label={t('map.baseLayer')}>
         {BASE_LAYERS.map((layer) => {
-          const sample = layer === 'fire' ? undefined : t('records.samples.tag');
+          const sample = layer === 'fire' ? undefined : t('sample');
           const failed = layer === base && imagery.status === 'failed';
           return (
             <Line key={layer} spread style={failed && styles.failed}>

@@ -41,11 +41,11 @@ export function OverlayRow({
         on={on}
         muted={failed}
         onChange={onChange}
-        hint={spoken(sample && t('records.samples.tag'))}
+        hint={spoken(sample && t('sample'))}
       />
       <View style={styles.details}>
         <Line>
-          {sample && <Tag>{t('records.samples.tag')}</Tag>}
+          {sample && <Tag>{t('sample')}</Tag>}
           {status !== '' && <Note style={styles.status}>{status}</Note>}
         </Line>
         {on && children}

@@ -47,7 +47,7 @@ export function Timeline({ layer, imagery, playback, zone }: TimelineProps): Rea
       <Line spread>
         <Line style={styles.moment}>
           <Txt testID="frame-time">{time}</Txt>
-          {imagery.sample && <Tag>{t('records.samples.tag')}</Tag>}
+          {imagery.sample && <Tag>{t('sample')}</Tag>}
           {forecast && <Tag>{forecast}</Tag>}
         </Line>
         {layer === 'satellite' && <SatelliteWindows />}

@@ -35,9 +35,7 @@ export function useRowWording(weather: Weather): RowWording {
   const named = alerts[0] ? [alerts[0].event, ...eventsToName(alerts)] : [];
   const unnamed = alerts.length - named.length;
   const alertLine = dotted(...named, unnamed > 0 && t('alerts.more', { count: unnamed })) || null;
-  const tags = [weather.sample && t('places.row.sample'), stale && t('home.stale')].filter(
-    (tag) => tag !== false,
-  );
+  const tags = [weather.sample && t('sample'), stale && t('home.stale')].filter((tag) => tag !== false);
   const notes = [
     snapshot && (stale || problem) && t('home.lastUpdated', { time: formatAge(snapshot.fetchedAt, now) }),
     !snapshot && problem && t(problem === 'failed' ? 'places.row.forecastUnavailable' : 'noLiveSource'),

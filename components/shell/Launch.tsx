@@ -1,7 +1,7 @@
 import { getLinkingURL } from 'expo-linking';
 import { ExpoRoot } from 'expo-router';
 import { ctx as routes } from 'expo-router/_ctx';
-import { type ReactNode, useEffect, useState } from 'react';
+import { memo, type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { sharedCodeLoaded } from '@/device/sharedCode';
@@ -22,9 +22,14 @@ const nextPaint = (): Promise<void> =>
     setTimeout(resolve, 500);
   });
 
+// Drawing the root again would rebuild every screen.
+const Router = memo(function Router() {
+  return <ExpoRoot context={routes} />;
+});
+
 /** Starting the router takes longer than drawing the forecast, so the forecast goes first. */
 function ForecastThenRouter(): ReactNode {
-  const { routed } = useStartup();
+  const routed = useStartup((startup) => startup.routed);
   const [place] = useState(() => (opensOnHome() ? selectedPlace() : undefined));
   const [routing, setRouting] = useState(false);
 
@@ -37,7 +42,7 @@ function ForecastThenRouter(): ReactNode {
 
   return (
     <I18nextProvider i18n={i18n}>
-      {routing && <ExpoRoot context={routes} />}
+      {routing && <Router />}
       {place && !routed && <FirstFrame place={place} />}
     </I18nextProvider>
   );

@@ -21,7 +21,10 @@ export function ScreenStack(): ReactNode {
   useLayoutEffect(noteRouted, []);
   return (
     <RoutedFrame>
-      <Stack screenOptions={{ ...PLAIN, contentStyle: { backgroundColor: page } }} />
+      {/* A swipe from anywhere but the edge belongs to the charts. */}
+      <Stack
+        screenOptions={{ ...PLAIN, fullScreenGestureEnabled: false, contentStyle: { backgroundColor: page } }}
+      />
     </RoutedFrame>
   );
 }

@@ -32,7 +32,7 @@ export function ProviderPicker(): ReactNode {
         <Section>
           <TaggedRow
             label={providerName('sample')}
-            tag={t('station.sampleTag')}
+            tag={t('sample')}
             onPress={() => openCredentialForm('sample')}
           />
           <Note>{t('station.sampleNote')}</Note>

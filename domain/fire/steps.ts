@@ -1,15 +1,7 @@
 import { clamp, type Measurement, roundTo } from '../numbers';
-import type { FirePoints } from './score';
+import { DRIVER_STEPS, type FirePoints } from './score';
 
 export type SteppedDriver = Exclude<keyof FirePoints, 'haines'>;
-
-/** Where each driver's points change, in SI, and the points below, between and above those limits. */
-export const DRIVER_STEPS: Record<SteppedDriver, { limits: number[]; points: number[] }> = {
-  humidity: { limits: [15, 25, 35], points: [3, 2, 1, 0] },
-  wind: { limits: [5, 8, 11], points: [0, 1, 2, 3] },
-  temperature: { limits: [27, 32], points: [0, 1, 2] },
-  rain: { limits: [2], points: [0, -2] },
-};
 
 export interface ShownStep {
   value: number;

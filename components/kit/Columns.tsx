@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SECTION_GAP, useLayout } from '../kit/theme';
+import { SECTION_GAP, useLayout } from './theme';
 
 /** Two parts, side by side on a wide screen and one under the other elsewhere. */
 export function Columns({ children: [first, second] }: { children: [ReactNode, ReactNode] }): ReactNode {

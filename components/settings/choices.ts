@@ -37,7 +37,7 @@ export const CHOICES = {
   wind: oneOf('windUnit', WIND_UNITS, (unit) => t(`unit.${unit}`)),
   pressure: oneOf('pressureUnit', PRESSURE_UNITS, (unit) => t(`unit.${unit}`)),
   time: oneOf('clock', CLOCKS, (clock) => t(`settings.clock.${clock}`)),
-  layer: oneOf('defaultLayer', BASE_LAYERS, (layer) => t(`settings.layer.${layer}`)),
+  layer: oneOf('defaultLayer', BASE_LAYERS, (layer) => t(`map.layer.${layer}`)),
   widgets: glancePlaces,
 } satisfies Record<string, OptionsOf>;
 

@@ -22,9 +22,16 @@ interface SunArcProps extends Daylight {
 const RADIUS = 12;
 const DRAG_STEP = 5 * MINUTE;
 
-export function SunArc({ sunrise, sunset, height, now, chosen, onChoose }: SunArcProps): ReactNode {
+function MeasuredArc({
+  sunrise,
+  sunset,
+  width,
+  height,
+  now,
+  chosen,
+  onChoose,
+}: SunArcProps & { width: number }): ReactNode {
   const { ink, page, faint } = usePalette();
-  const [width, setWidth] = useState(0);
   const run = Math.max(1, width - 2 * RADIUS);
   const rise = height - 2 * RADIUS;
   const horizon = height - RADIUS;
@@ -67,28 +74,34 @@ export function SunArc({ sunrise, sunset, height, now, chosen, onChoose }: SunAr
   const isUp = chosen !== null || (now >= sunrise && now <= sunset);
 
   return (
+    <GestureDetector gesture={drag} touchAction="pan-y">
+      <View style={styles.fill} collapsable={false}>
+        <Svg width={width} height={height} aria-hidden>
+          <Path d={`M0 ${horizon}h${width}`} stroke={faint} />
+          <Path
+            d={`M${RADIUS} ${horizon}q${run / 2} ${-2 * rise} ${run} 0`}
+            stroke={ink}
+            strokeWidth={1.5}
+            fill="none"
+          />
+        </Svg>
+        <Animated.View
+          testID="sun-marker"
+          style={[styles.sun, { borderColor: ink, backgroundColor: isUp ? ink : page }, position]}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** Waits for its width, because an animated style is first drawn with the values that it was mounted with. */
+export function SunArc(props: SunArcProps): ReactNode {
+  const [width, setWidth] = useState(0);
+  return (
     <GestureHandlerRootView>
-      <GestureDetector gesture={drag} touchAction="pan-y">
-        <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-          {width > 0 && (
-            <>
-              <Svg width={width} height={height} aria-hidden>
-                <Path d={`M0 ${horizon}h${width}`} stroke={faint} />
-                <Path
-                  d={`M${RADIUS} ${horizon}q${run / 2} ${-2 * rise} ${run} 0`}
-                  stroke={ink}
-                  strokeWidth={1.5}
-                  fill="none"
-                />
-              </Svg>
-              <Animated.View
-                testID="sun-marker"
-                style={[styles.sun, { borderColor: ink, backgroundColor: isUp ? ink : page }, position]}
-              />
-            </>
-          )}
-        </View>
-      </GestureDetector>
+      <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {width > 0 && <MeasuredArc {...props} width={width} />}
+      </View>
     </GestureHandlerRootView>
   );
 }

@@ -30,9 +30,11 @@ export async function publishIfChanged(): Promise<void> {
   const { tempUnit, clock, inverted } = settings;
   const alertProblem = place ? alertChecks.get(place.id).problem : null;
 
-  // The timeline already holds what the passing of time will change.
+  const inputs = place && weatherInputs(place, now);
+  // The timeline already holds what time will change. Air goes by value: asking about later hours renews its object.
   const madeFrom = {
-    ...(place && weatherInputs(place, now)),
+    ...inputs,
+    air: JSON.stringify(inputs?.air),
     now: 0,
     alertProblem,
     tempUnit,

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 
 import { ROOT } from './support/computer';
-import { expect, test } from './support/desktop';
+import { test } from './support/desktop';
 
 test.describe.configure({ timeout: 20 * 60_000 });
 

@@ -28,6 +28,8 @@ const BANDS = [
 ] as const;
 const WORST_BAND = BANDS[5];
 
+export const AQI_BAND_STARTS = BANDS.map((band) => band.aqi[0]);
+
 export type AqiCategory = (typeof BANDS)[number]['category'];
 
 export const aqiCategory = (aqi: number): AqiCategory =>

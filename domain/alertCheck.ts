@@ -37,9 +37,17 @@ export function completeCheck(
 }
 
 /** Part of an answer can add alerts, but cannot show that any has ended. */
-export const partialCheck = (previous: AlertCheck | null, found: Alert[], place: Location): AlertCheck => ({
-  locationId: place.id,
-  checkedAt: previous?.checkedAt ?? null,
-  alerts: uniqueAlerts([...(previous?.alerts ?? []), ...found]),
-  elapsed: previous?.elapsed ?? [],
-});
+export function partialCheck(previous: AlertCheck | null, found: Alert[], place: Location): AlertCheck {
+  const held = previous?.alerts ?? [];
+  // A fallback feed may give only the title of an alert whose text is already here.
+  const withText = (alert: Alert): Alert => ({
+    ...alert,
+    description: alert.description ?? held.find(({ id }) => id === alert.id)?.description ?? null,
+  });
+  return {
+    locationId: place.id,
+    checkedAt: previous?.checkedAt ?? null,
+    alerts: uniqueAlerts([...held, ...found.map(withText)]),
+    elapsed: previous?.elapsed ?? [],
+  };
+}

@@ -66,3 +66,10 @@ test('part of an answer adds alerts, removes none, and is not a check', () => {
   const check = partialCheck(aCheck([anAlert()], NOW - HOUR), [anAlert({ id: 'new' })], aPlace());
   expect([check.alerts.map(({ id }) => id), check.checkedAt]).toEqual([['red-flag', 'new'], NOW - HOUR]);
 });
+
+test('a title-only copy of an alert keeps the text already held', () => {
+  const held = aCheck([anAlert({ description: 'Gusts to 45 mph.' })]);
+  expect(partialCheck(held, [anAlert({ severity: 'Extreme' })], aPlace()).alerts).toMatchObject([
+    { severity: 'Extreme', description: 'Gusts to 45 mph.' },
+  ]);
+});

@@ -10,7 +10,7 @@ const RAIN_WORTH_NAMING_PCT = 15;
 
 const isOneOf = (group: readonly Condition[], condition: Condition): boolean => group.includes(condition);
 
-function givesWayToHaze({ condition, precipPct }: HazeSky): boolean {
+export function givesWayToHaze({ condition, precipPct }: HazeSky): boolean {
   if (condition === null || isOneOf(SKY_CONDITIONS, condition)) return true;
   return isOneOf(WET_CONDITIONS, condition) && precipPct !== null && precipPct < RAIN_WORTH_NAMING_PCT;
 }

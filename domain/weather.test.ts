@@ -20,6 +20,13 @@ describe('current conditions', () => {
     expect(currentWith(observed(90))).toMatchObject({ tempC: 20, origins: { tempC: 'forecast' } });
   });
 
+  test('read Hazy when the agency forecasts smoke for this hour, unless rain is seen', () => {
+    const smoky = () => ({ condition: 'hazy', cloudPct: null });
+    expect(
+      ['clear', 'rain'].map((condition) => currentWith(observed(5, { condition }), smoky).condition),
+    ).toEqual(['hazy', 'rain']);
+  });
+
   test('have no gust when the observed wind has none', () => {
     expect(currentWith(observed(5, { windMs: 3 }), () => ({ gustMs: 11.1 })).gustMs).toBeNull();
   });

@@ -6,7 +6,7 @@ import { type CurrentConditions, currentConditions } from './current';
 import { type FireRisk, rateDay } from './fire/days';
 import { type FireHour, rateHours } from './fire/hours';
 import { blankHour, type DayPoint, type ForecastSnapshot, type HourPoint, type Obs } from './forecast';
-import { isHazy } from './haze';
+import { givesWayToHaze, isHazy } from './haze';
 import type { Location } from './location';
 import { highest, lowest } from './numbers';
 import { isStale } from './snapshot';
@@ -121,7 +121,8 @@ export function deriveWeather(inputs: WeatherInputs): Weather {
 
   // Rain that is seen falling is certain, whatever chance was forecast.
   const precipPct = current.condition === present.condition ? present.precipPct : null;
-  const hazyNow = isHazy({ ...current, time: now, cloudPct: present.cloudPct, precipPct }, air, zone, now);
+  const skyNow = { ...current, time: now, cloudPct: present.cloudPct, precipPct };
+  const hazyNow = isHazy(skyNow, air, zone, now) || (present.condition === 'hazy' && givesWayToHaze(skyNow));
   const today = describeDay(date, allHours, inputs);
   const laterDays = Array.from({ length: OUTLOOK_DAYS - 1 }, (_, index) =>
     describeDay(addDays(date, index + 1), allHours, inputs),

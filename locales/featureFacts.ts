@@ -1,3 +1,4 @@
+import { aqiCategory } from '@/domain/air';
 import { ACRES_PER_HECTARE, type FeatureKind, type FeatureProps, type MapFeature } from '@/domain/features';
 import { type Measurement, roundTo } from '@/domain/numbers';
 import { wallClock } from '@/domain/time';
@@ -122,7 +123,13 @@ const FACTS: Record<FeatureKind, (props: FeatureProps, context: FactContext) => 
     moment('time', props.detectedAt, context),
     fact('current', props.peakKiloamps, (current) => t('records.kiloamps', { value: formatNumber(current) })),
   ],
-  aqi: (props, context) => [fact('aqi', props.aqi, formatNumber), moment('time', props.detectedAt, context)],
+  aqi: (props, context) => [
+    {
+      ...fact('aqi', props.aqi, formatNumber),
+      note: props.aqi == null ? null : t(`air.category.${aqiCategory(props.aqi)}`),
+    },
+    moment('time', props.detectedAt, context),
+  ],
 };
 
 export const featureFacts = ({ kind, props }: MapFeature, context: FactContext): FeatureFact[] =>

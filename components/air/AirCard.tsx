@@ -26,7 +26,7 @@ export function AirCard({ weather }: { weather: Weather }): ReactNode {
       <Press
         label={spoken(
           t('air.title'),
-          air?.sample && t('air.sampleTag'),
+          air?.sample && t('sample'),
           air ? describeAqi(air.aqi) : t('noLiveSource'),
           details,
         )}
@@ -37,7 +37,7 @@ export function AirCard({ weather }: { weather: Weather }): ReactNode {
           {air ? <AqiReading aqi={air.aqi} size="row" /> : <Txt size="row">{t('noLiveSource')}</Txt>}
           {air && (
             <Line>
-              {air.sample && <Tag>{t('air.sampleTag')}</Tag>}
+              {air.sample && <Tag>{t('sample')}</Tag>}
               <Txt size="caption" style={styles.details}>
                 {details}
               </Txt>

@@ -57,6 +57,12 @@ export function Choice({ label, chosen, onPress, size = 'row', trailing, hint }:
 
 const styles = StyleSheet.create({
   underlined: { textDecorationLine: 'underline' },
-  choice: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },
-  words: { flexShrink: 1 },
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 12,
+    maxWidth: '100%',
+  },
+  words: { flexShrink: 1, minWidth: 0 },
 });

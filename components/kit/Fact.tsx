@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { spoken } from '@/locales/values';
 
@@ -30,12 +30,16 @@ export function Fact({ name, value, note, size = 'row', onPress, style }: FactPr
     </>
   );
   return onPress ? (
-    <Press label={spoken(name, value, note)} onPress={onPress} style={style}>
+    <Press label={spoken(name, value, note)} onPress={onPress} style={[styles.fact, style]}>
       {lines}
     </Press>
   ) : (
-    <View accessible style={style}>
+    <View accessible style={[styles.fact, style]}>
       {lines}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fact: { maxWidth: '100%' },
+});

@@ -115,7 +115,7 @@ function BaseLayers({ layers: { base, imagery }, onPick }: { layers: MapLayers; 
           );
         })}
       </View>
-      <Note>{dotted(t(`map.about.${base}`), updated)}</Note>
+      <Note>{dotted(t(`map.layer.${base}`), t(`map.about.${base}`), updated)}</Note>
       {imagery.status === 'failed' ? (
         <Retry onPress={imagery.retry} />
       ) : (

@@ -1,6 +1,8 @@
+import { AQI_BAND_STARTS } from '@/domain/air';
 import type { Density } from '@/domain/features';
 import { t } from '@/locales/i18n';
 
+import { aqiColor } from '../air/AqiReading';
 import { DARK, type Palette } from '../kit/theme';
 
 // Shared by the marks on the map and their legends.
@@ -15,14 +17,10 @@ export const scarColor = (palette: Palette): string => (palette === DARK ? '#C9A
 
 export const SMOKE_OPACITY: Record<Density, number> = { Light: 0.12, Medium: 0.22, Heavy: 0.36 };
 
-/** The US AQI's bands. */
-export const aqiSteps = ({ level }: Palette): { from: number; color: string; label: string }[] =>
-  (
-    [
-      [0, level.Low],
-      [51, level.Moderate],
-      [101, level.Elevated],
-      [151, level.Critical],
-      [201, level.Extreme],
-    ] as const
-  ).map(([from, color]) => ({ from, color, label: t('map.legend.andUp', { from }) }));
+/** The two worst bands share a colour, so the legend leaves out the last. */
+export const aqiSteps = (palette: Palette): { from: number; color: string; label: string }[] =>
+  AQI_BAND_STARTS.slice(0, -1).map((from) => ({
+    from,
+    color: aqiColor(from, palette),
+    label: t('map.legend.andUp', { from }),
+  }));

@@ -1,6 +1,9 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
+// Expo's TypeScript settings name only .ts and .tsx files.
+const { files, ...typescript } = expo.find(({ languageOptions }) => languageOptions?.parser);
+
 const TESTS = ['**/*.test.*', 'e2e/**', 'testing/**', 'bench/**'];
 const LAYERS = ['app', 'components', 'stores', 'sources', 'device', 'domain'];
 
@@ -35,6 +38,7 @@ const missingOnHermes = [
 module.exports = defineConfig([
   { ignores: ['dist/', 'ios/', 'android/', '.expo/', 'test-results/', 'public/maplibre*'] },
   expo,
+  { files: ['**/*.mts'], ...typescript },
   {
     // The TypeScript compiler checks these, far faster.
     rules: {
@@ -48,7 +52,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },
   {
-    files: ['**/*.ts', '**/*.tsx'],
+    files: ['**/*.ts', '**/*.tsx', '**/*.mts'],
     ignores: TESTS,
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
@@ -78,6 +82,11 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    // These have packages of their own, which are installed only when they are used.
+    files: ['desktop/**', 'scripts/map/**', 'scripts/places/**'],
+    rules: { 'import/no-unresolved': 'off' },
   },
   ...importsRunOneWay,
 ]);

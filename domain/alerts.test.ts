@@ -57,19 +57,34 @@ describe('a warning that is no longer listed', () => {
     expect([today.fire.source, hours[0].fire.source]).toEqual(['official', 'model']);
   });
 
+  test.each([
+    ['cancelled', []],
+    ['postponed', [anAlert({ id: 'later', effective: NOW + DAY, expires: NOW + 2 * DAY })]],
+  ])('sets none of today if it was %s some time after yesterday', (_, listed) => {
+    const seen = aCheck([anAlert({ effective: NOW - 2 * DAY, expires: NOW + DAY })], NOW - DAY);
+    expect(aWeather({ alertCheck: completeCheck(seen, listed, place, NOW) }).today.fire.source).toBe('model');
+  });
+
   test('sets no hour if it may have been withdrawn before it started', () => {
     expect(completeCheck(aCheck([anAlert()], NOW - 8 * HOUR), [], place, NOW).elapsed).toEqual([]);
   });
 });
 
-test('part of an answer adds alerts, removes none, and is not a check', () => {
-  const check = partialCheck(aCheck([anAlert()], NOW - HOUR), [anAlert({ id: 'new' })], aPlace());
-  expect([check.alerts.map(({ id }) => id), check.checkedAt]).toEqual([['red-flag', 'new'], NOW - HOUR]);
-});
+describe('part of an answer', () => {
+  const after = (held, alerts, replaced = []) =>
+    partialCheck(aCheck(held, NOW - HOUR), { alerts, replaced }, aPlace(), NOW);
 
-test('a title-only copy of an alert keeps the text already held', () => {
-  const held = aCheck([anAlert({ description: 'Gusts to 45 mph.' })]);
-  expect(partialCheck(held, [anAlert({ severity: 'Extreme' })], aPlace()).alerts).toMatchObject([
-    { severity: 'Extreme', description: 'Gusts to 45 mph.' },
-  ]);
+  test('adds alerts, removes none, and is not a check', () => {
+    const check = after([anAlert()], [anAlert({ id: 'new' })]);
+    expect([check.alerts.map(({ id }) => id), check.checkedAt]).toEqual([['red-flag', 'new'], NOW - HOUR]);
+  });
+
+  test('removes what it replaces', () => {
+    expect(after([anAlert()], [anAlert({ id: 'new' })], ['red-flag']).alerts).toMatchObject([{ id: 'new' }]);
+  });
+
+  test('with only a title and an earlier end, keeps the text and the end already held', () => {
+    const held = anAlert({ description: 'Gusts to 45 mph.', expires: NOW + DAY });
+    expect(after([held], [anAlert()]).alerts).toEqual([held]);
+  });
 });

@@ -53,13 +53,14 @@ export function rankAlerts(alerts: readonly Alert[], now: number): Alert[] {
     );
 }
 
-const NEVER_JUST_COUNTED =
-  /evacuat|shelter.in.place|fire warning|civil emergency|local area emergency|red flag warning/i;
+/** A message from local officials that tells people to act. */
+export const isEmergency = (event: string): boolean =>
+  /evacuat|shelter.in.place|fire warning|civil emergency|local area emergency/i.test(event);
 
 /** Events below the top alert that a banner must name, because people act on them at once. */
 export function eventsToName(ranked: readonly Alert[]): string[] {
   const events = new Set(ranked.map((alert) => alert.event));
-  return [...events].slice(1).filter((event) => NEVER_JUST_COUNTED.test(event));
+  return [...events].slice(1).filter((event) => isEmergency(event) || /red flag warning/i.test(event));
 }
 
 export const uniqueAlerts = (alerts: readonly Alert[]): Alert[] => [

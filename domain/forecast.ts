@@ -62,6 +62,8 @@ const hourSchema = z.object({
   cloudPct: measurement,
   haines: measurement,
   dryThunder: z.boolean(),
+  /** From a stand-in feed that carries no gusts, so a missing gust does not mean that there is none. */
+  standIn: z.optional(z.literal(true)),
   /** Values that the app derived, as the agency does not publish them. */
   estimated: z.array(z.enum(MEASURES)),
 });
@@ -99,7 +101,6 @@ export type ForecastSnapshot = z.infer<typeof snapshotSchema>;
 
 /** What a source returns. */
 export type Forecast = Pick<ForecastSnapshot, keyof typeof forecastFields>;
-export type Provider = Forecast['provider'];
 
 export const blankObs = (time: number): Obs => ({
   time,

@@ -1,5 +1,6 @@
-import type { Forecast, ForecastSnapshot } from './forecast';
+import type { Forecast, ForecastSnapshot, HourPoint } from './forecast';
 import type { Location } from './location';
+import { highest } from './numbers';
 import { DAY, HOUR, isOlderThan, localDate, startOfDay } from './time';
 
 export const STALE_AFTER = 3 * HOUR;
@@ -12,6 +13,25 @@ export const isOldIssue = ({ issuedAt }: ForecastSnapshot, now: number): boolean
 
 export const isStale = (snapshot: ForecastSnapshot, now: number): boolean =>
   isOlderThan(snapshot.fetchedAt, STALE_AFTER, now) || isOldIssue(snapshot, now);
+
+const LOST_WITH_THE_GRID = ['gustMs', 'rh', 'precipMm', 'haines', 'cloudPct'] as const;
+
+/** A poorer answer for an hour must not lower its fire level. */
+function keepingWhatWasKnown(hour: HourPoint, before: HourPoint | undefined, now: number): HourPoint {
+  if (!before) return hour;
+  if (hour.standIn) {
+    const kept = { ...hour };
+    for (const field of LOST_WITH_THE_GRID) kept[field] ??= before[field];
+    return kept;
+  }
+  // Canada's feed drops the hour under way, whose wind is then only borrowed from the next.
+  if (hour.time > now || !hour.estimated.includes('windMs')) return hour;
+  return {
+    ...hour,
+    windMs: highest([hour.windMs, before.windMs]),
+    gustMs: highest([hour.gustMs, before.gustMs]),
+  };
+}
 
 /**
  * A new forecast, plus what agencies drop but the app still needs: today's elapsed hours, the 24 hours
@@ -28,6 +48,8 @@ export function nextSnapshot(
   const keepFrom = startOfDay(now, place.zone) - DAY;
   const firstNew = Math.min(forecast.hourly[0]?.time ?? now, now);
   const elapsed = earlier?.hourly.filter((hour) => hour.time < firstNew) ?? [];
+  const earlierHours = new Map(earlier?.hourly.map((hour) => [hour.time, hour]));
+  const renewed = forecast.hourly.map((hour) => keepingWhatWasKnown(hour, earlierHours.get(hour.time), now));
 
   const today = localDate(now, place.zone);
   const earlierHigh = earlier?.daily.find((day) => day.date === today)?.hiC ?? null;
@@ -41,7 +63,7 @@ export function nextSnapshot(
     ...forecast,
     locationId: place.id,
     fetchedAt: now,
-    hourly: [...elapsed, ...forecast.hourly].filter((hour) => hour.time >= keepFrom),
+    hourly: [...elapsed, ...renewed].filter((hour) => hour.time >= keepFrom),
     daily: forecast.daily.map((day) => (day.date === today ? { ...day, hiC: day.hiC ?? earlierHigh } : day)),
     readings: current ? [...readings, current] : readings,
   };

@@ -74,6 +74,14 @@ describe('a new snapshot', () => {
     expect(snapshot.hourly[0].time).toBe(Date.parse('2026-08-11T07:00Z'));
   });
 
+  test('keeps the wind stated earlier for the hour under way', () => {
+    const borrowed = aSnapshot({ vary: () => ({ estimated: ['windMs'] }) });
+    const { hours } = aWeather({
+      snapshot: nextSnapshot(aSnapshot({ vary: () => ({ gustMs: 14 }) }), borrowed, aPlace(), NOW),
+    });
+    expect(hours.slice(0, 2).map((hour) => hour.gustMs)).toEqual([14, null]);
+  });
+
   test('keeps nothing of a sample', () => {
     expect(nextSnapshot({ ...earlier, provider: 'sample' }, forecast, aPlace(), NOW).hourly).toEqual(
       forecast.hourly,

@@ -87,6 +87,7 @@ function describeDay(date: string, allHours: readonly WeatherHour[], inputs: Wea
       date,
       hours.map((hour) => hour.fire),
       zone,
+      inputs.now,
     ),
   };
 }

@@ -41,7 +41,7 @@ test("a widget's link opens Home at its place", async ({ app, page }) => {
   await app.open({ places, records, settings: { glanceId: 'chico' } });
   await expectWidget(page, { title: 'Chico, CA' });
   await page.goto((await published(page)).link.replace('fireweather:/', ''));
-  await expect(page.getByTestId('temperature').last()).toHaveText('86°');
+  await expect(page.getByTestId('temperature')).toHaveText('86°');
 });
 
 test('offline, the widget says that alerts could not be checked', async ({ app, page }) => {

@@ -21,10 +21,10 @@ export const formatSpan = (day: WeatherDay | null, times: TimeContext): string =
     : t('home.next48');
 
 /** "Extreme, 8 points" */
-export function formatModel({ model, inputs }: FireHour): string {
+export function formatModel({ model, windKnown }: FireHour): string {
   if (!model) return formatLevel(null);
   const reading = t('fireDetail.modelReading', { level: formatLevel(model.level), count: model.score });
-  return dotted(reading, inputs.windMs === null && t('fire.windNotIncluded'));
+  return dotted(reading, !windKnown && t('fire.windNotIncluded'));
 }
 
 /** The whole hour for a screen reader, with each level after who set it. */
@@ -43,7 +43,7 @@ export function scoreCaveats(hour: FireHour, { current }: Weather): string[] {
   if (!hour.model) return [t('fireDetail.unscored')];
   const air = liftedByWind(hour);
   return [
-    hour.inputs.windMs === null && t('fireDetail.windMissing'),
+    !hour.windKnown && t('fireDetail.windMissing'),
     air && t(`fireDetail.windAlone.${air}`),
     hour.estimated.length > 0 && t('fireDetail.estimatedMeans'),
     current.stationBlended && t(`fireDetail.scoredFrom.${hour.basis}`),

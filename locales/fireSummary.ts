@@ -108,7 +108,12 @@ export function summariseFire(
     lines: lines.filter((line): line is string => Boolean(line)),
     caveats:
       dotted(
-        risk.windMissing && t('fire.windNotIncluded'),
+        risk.windMissing &&
+          t(
+            weather.today.hours.some((hour) => hour.standIn)
+              ? 'home.fire.gustsMissing'
+              : 'fire.windNotIncluded',
+          ),
         risk.estimated && t('home.fire.estimated'),
         partial && t('home.fire.partial', spanOf(partial, times)),
       ) || null,

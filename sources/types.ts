@@ -19,7 +19,7 @@ export interface ForecastSource {
 
 export interface AlertContext extends SourceContext {
   /** Shows alerts from a first answer, before the check is complete. */
-  found(alerts: Alert[]): void;
+  found(alerts: Alert[], replacedIds?: string[]): void;
 }
 
 export interface AlertSource {

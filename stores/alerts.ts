@@ -20,7 +20,9 @@ export const alertChecks = createPlaceCache<AlertCheck>({
     const listed = await source.alerts(place, {
       now,
       learn,
-      found: (alerts) => alerts.length > 0 && keep(partialCheck(held(), alerts, place)),
+      found(alerts, replaced = []) {
+        if (alerts.length + replaced.length > 0) keep(partialCheck(held(), { alerts, replaced }, place, now));
+      },
     });
     return completeCheck(held(), listed, place, now);
   },

@@ -1,9 +1,10 @@
 import Geolocation from '@react-native-community/geolocation';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 
 import { HOUR, MINUTE } from '@/domain/time';
 import { aPlace, NOW } from '@/testing/builders';
 
+import { alertChecks } from './alerts';
 import { refreshCurrentPosition, requestCurrentPosition } from './currentPosition';
 import { allPlaces, deletePlace, usePlaces } from './places';
 import { changeSettings, useSettings } from './settings';
@@ -56,6 +57,25 @@ test('nothing is read once the place is deleted, and a fix on its way does not b
   await refreshCurrentPosition('user');
   expect(names()).toEqual(['Paradise, CA']);
   expect(Geolocation.getCurrentPosition).toHaveBeenCalledTimes(1);
+});
+
+test('a launch in the background asks for no fix', async () => {
+  const { currentState } = AppState;
+  AppState.currentState = 'background';
+  jest.advanceTimersByTime(5 * MINUTE);
+  await refreshCurrentPosition('timer');
+  AppState.currentState = currentState;
+  expect(Geolocation.getCurrentPosition).not.toHaveBeenCalled();
+});
+
+test.each([
+  [39.8, 'Near 39.7 (last known)'],
+  [40.2, 'Near 40.2'],
+])('with no signal, a move to %d gives %s', async (latitude, name) => {
+  await alertChecks.refresh(first.id, 'user');
+  answer(latitude);
+  await refreshCurrentPosition('user');
+  expect(names()[0]).toBe(name);
 });
 
 test('the background asks for no fix, and marks an old one', async () => {

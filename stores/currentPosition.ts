@@ -1,10 +1,13 @@
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import type { Fix, PositionProblem } from '@/device/position';
+import { distanceKm } from '@/domain/geo';
 import { hasMoved, type Location, type PlaceDraft } from '@/domain/location';
 import { HOUR, isOlderThan, MINUTE } from '@/domain/time';
 import { t } from '@/locales/i18n';
 
+import { alertChecks } from './alerts';
 import type { Trigger } from './placeCache';
 import { addPlace, allPlaces, deletePlace, updatePlace } from './places';
 import { changeSettings, useSettings } from './settings';
@@ -20,11 +23,16 @@ interface PositionState {
   attemptedAt: number | null;
 }
 
+const KEEP_OFFLINE_WITHIN_KM = 50;
+
 export const usePosition = create<PositionState>(() => ({
   locating: false,
   problem: null,
   attemptedAt: null,
 }));
+
+/** iOS mounts the whole app for a background task, and there refuses a position that it would otherwise give. */
+const isInBackground = (): boolean => AppState.currentState === 'background';
 
 const currentPlace = (): Location | undefined => allPlaces().find((place) => place.isCurrent);
 
@@ -61,6 +69,9 @@ function moveTo(draft: PlaceDraft): void {
 async function follow(fix: Fix, mayAdd: boolean): Promise<void> {
   const place = currentPlace();
   if (place && !hasMoved(place, fix)) return confirm(place);
+  // With no signal, the warning held for a spot nearby is worth more than nothing for this one.
+  const offline = place && alertChecks.get(place.id).problem === 'failed';
+  if (offline && !mayAdd && distanceKm(place, fix) < KEEP_OFFLINE_WITHIN_KM) return markLastKnown(place);
   const draft = await (await import('@/sources/places')).draftOfPoint(fix);
   // The user may have removed the place in the meantime.
   if (mayAdd || currentPlace()) moveTo(draft);
@@ -77,7 +88,7 @@ async function locate(mayAsk: boolean): Promise<void> {
   usePosition.setState({ locating: true, attemptedAt: Date.now() });
   const problem = await attempt(mayAsk).catch(() => 'unavailable' as const);
   const place = currentPlace();
-  if (place && problem === 'denied') deletePlace(place.id);
+  if (place && problem === 'denied' && !isInBackground()) deletePlace(place.id);
   if (place && problem === 'unavailable') markLastKnown(place);
   usePosition.setState({ locating: false, problem });
 }
@@ -101,5 +112,5 @@ export async function refreshCurrentPosition(trigger: Trigger): Promise<void> {
   if (isOlderThan(lastFix(place).at, FIX_LIFE, now)) markLastKnown(place);
   const { locating, attemptedAt } = usePosition.getState();
   const isDue = trigger === 'user' || (trigger === 'timer' && isOlderThan(attemptedAt, RECHECK_AFTER, now));
-  if (isDue && !locating) await locateInTurn(false);
+  if (isDue && !locating && !isInBackground()) await locateInTurn(false);
 }

@@ -10,6 +10,7 @@ export const fireTrends = createPlaceCache<FireTrends>({
   schema: trendsSchema,
   isDue: () => true,
   async fetch(place, { now, held }) {
+    if (place.sampleForecast) return [];
     // A station's gusts come and go by the minute, and are no change of forecast.
     const { days } = deriveWeather({ ...weatherInputs(place, now), reading: null });
     const risks = days.slice(0, 2).map((day) => day.fire);

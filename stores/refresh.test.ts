@@ -51,6 +51,24 @@ describe('the US source', () => {
     expect(weather().hours[2]).toMatchObject({ rh: 28, gustMs: null, fire: { level: 'Moderate' } });
   });
 
+  test('a failed grid does not lower the level, and greys it', async () => {
+    const gusty = { vary: () => ({ gustMs: 15 }) };
+    network.answer(nwsMock(gusty));
+    await refresh();
+    expect(weather().today.fire).toMatchObject({ maxLevel: 'Elevated', windMissing: false });
+    jest.setSystemTime(NOW + HOUR / 2);
+    network.answer(except(GRID, { status: 503 }, gusty));
+    await refresh();
+    expect(weather().today.fire).toMatchObject({ maxLevel: 'Elevated', windMissing: true });
+  });
+
+  test('a 400 for a place that the agency covers is a failed check', async () => {
+    await refresh();
+    network.answer(except(/point=/, { status: 400 }));
+    await refresh();
+    expect(app.alertChecks.get(ID).problem).toBe('failed');
+  });
+
   test('passes over a station with no temperature, then falls back to the forecast hour', async () => {
     const blank = nwsObservation(NOW, { temperature: { unitCode: 'wmoUnit:degC', value: null } });
     network.answer(except(/KCIC/, { body: blank }));

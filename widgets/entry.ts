@@ -1,5 +1,4 @@
-import { ratingColor } from '@/components/fire/LevelMeter';
-import { type Palette, severityColor } from '@/components/kit/theme';
+import { ratingColor, type Palette, severityColor } from '@/domain/palette';
 import type { AlertCheck } from '@/domain/alertCheck';
 import { eventsToName } from '@/domain/alerts';
 import { FIRE_LEVELS, levelRank } from '@/domain/fire/level';
@@ -33,13 +32,15 @@ const levelOf = ({ level, lowerBound }: FireRating): string =>
 
 function fireOf(weather: Weather, palette: Palette): GlanceWeather['fire'] {
   const rating = dayRating(weather.today.fire);
-  const { modelHigher } = weather.today.fire;
+  const { modelHigher, partial } = weather.today.fire;
   const color = colorOf(rating, weather, palette);
   return {
     label: rating.level ? t('glance.fire', { level: levelOf(rating) }) : t('glance.fireUnknown'),
     source: dotted(
       rating.level && t(`fire.source.${rating.source}`),
       rating.lowerBound && t('fire.windNotIncluded'),
+      // An official level does not depend on which hours the forecast covers.
+      partial && rating.source === 'model' && t('glance.partOfDay'),
       modelHigher && t('glance.modelHigher', { level: formatLevel(modelHigher) }),
     ),
     color,
@@ -99,7 +100,7 @@ function ageOf({ snapshot, stale }: Weather, times: TimeContext): string {
 export function weatherEntry(weather: Weather, context: EntryContext): GlanceEntry {
   const { place, current, now } = weather;
   const times = { zone: place.zone, clock: context.settings.clock, now };
-  const status = dotted(weather.sample && t('glance.sample'), ageOf(weather, times));
+  const status = dotted(weather.sample && t('sample'), ageOf(weather, times));
   const shown: GlanceWeather = {
     temperature: formatTemp(current.tempC, context.settings),
     condition: dotted(formatCondition(current), current.stationBlended && t('home.station')),

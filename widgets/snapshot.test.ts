@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { DARK, LIGHT } from '@/components/kit/theme';
+import { DARK, LIGHT } from '@/domain/palette';
 import { glanceFrom, glanceSchema, looksTheSame } from '@/domain/glance';
 import { DAY, floorHour, HOUR, MINUTE } from '@/domain/time';
 import { aCheck, anAlert, anHour, aPlace, aSnapshot, NOW } from '@/testing/builders';

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { DARK, LIGHT } from '@/components/kit/theme';
+import { DARK, LIGHT } from '@/domain/palette';
 import { type Glance, GLANCE_VERSION, type GlanceEntry } from '@/domain/glance';
 import { glanceMoments } from '@/domain/glanceMoments';
 import type { Settings } from '@/domain/settings';

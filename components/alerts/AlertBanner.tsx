@@ -1,7 +1,7 @@
 import Chevron from '@material-design-icons/svg/filled/chevron_right.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { type Alert, eventsToName } from '@/domain/alerts';
 import type { Weather } from '@/domain/weather';
@@ -12,6 +12,7 @@ import { Icon } from '../kit/Icon';
 import { Press } from '../kit/Press';
 import { severityColor, useLayout, usePalette } from '../kit/theme';
 import { Txt } from '../kit/Txt';
+import { useAnnouncement } from '../kit/useAnnouncement';
 import { useTimeContext } from '../kit/useWording';
 import { CheckStatusLine } from './CheckStatusLine';
 import { openAlert } from './openAlert';
@@ -21,6 +22,7 @@ function TopAlert({ top, weather: { alerts, place } }: { top: Alert; weather: We
   const palette = usePalette();
   const { gutter } = useLayout();
   const times = useTimeContext(place.zone);
+  useAnnouncement(top.event);
   const named = eventsToName(alerts);
   const also = named.length > 0 && t('alerts.also', { events: spoken(...named) });
   const facts = [
@@ -59,7 +61,7 @@ function TopAlert({ top, weather: { alerts, place } }: { top: Alert; weather: We
 export function AlertBanner({ weather }: { weather: Weather }): ReactNode {
   const [top] = weather.alerts;
   return (
-    <View aria-live="polite">
+    <View aria-live={Platform.OS === 'web' ? 'polite' : undefined}>
       {top && <TopAlert top={top} weather={weather} />}
       <CheckStatusLine weather={weather} />
     </View>

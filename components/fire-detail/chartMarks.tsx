@@ -9,10 +9,9 @@ import type { WeatherHour } from '@/domain/weather';
 import { hourRating } from '@/locales/hazards';
 
 import { KeyEntry, LineSwatch } from '../chart/ChartKey';
-import { ratingColor } from '../fire/LevelMeter';
 import { Note } from '../kit/Note';
 import { Line } from '../kit/Section';
-import { usePalette } from '../kit/theme';
+import { ratingColor, usePalette } from '../kit/theme';
 
 interface MarksProps {
   hours: readonly WeatherHour[];

@@ -7,9 +7,9 @@ import type { FireLevel } from '@/domain/fire/level';
 import { type FireRating, formatLevel } from '@/locales/hazards';
 
 import { Icon } from '../kit/Icon';
-import { usePalette } from '../kit/theme';
+import { ratingColor, usePalette } from '../kit/theme';
 import { Txt } from '../kit/Txt';
-import { LevelMeter, ratingColor } from './LevelMeter';
+import { LevelMeter } from './LevelMeter';
 
 interface FireChipProps {
   rating: FireRating;

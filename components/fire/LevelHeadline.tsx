@@ -6,9 +6,9 @@ import { type FireRating, formatLevel } from '@/locales/hazards';
 
 import { Line } from '../kit/Section';
 import { Tag } from '../kit/Tag';
-import { usePalette } from '../kit/theme';
+import { ratingColor, usePalette } from '../kit/theme';
 import { Txt } from '../kit/Txt';
-import { LevelMeter, ratingColor } from './LevelMeter';
+import { LevelMeter } from './LevelMeter';
 
 /** The level in large type beside its meter. Follow it with a `SourceLine`. */
 export function LevelHeadline({ rating }: { rating: FireRating }): ReactNode {

@@ -4,13 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { FIRE_LEVELS, levelRank } from '@/domain/fire/level';
 import type { FireRating } from '@/locales/hazards';
 
-import { type Palette, usePalette } from '../kit/theme';
+import { ratingColor, usePalette } from '../kit/theme';
 
 type Rated = Pick<FireRating, 'level'> & Partial<FireRating>;
-
-/** A level that may be too low is grey, never green. */
-export const ratingColor = ({ level, lowerBound }: Rated, palette: Palette): string =>
-  level && !lowerBound ? palette.level[level] : palette.muted;
 
 export function LevelMeter({ rating, large }: { rating: Rated; large?: boolean }): ReactNode {
   const palette = usePalette();

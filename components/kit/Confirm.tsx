@@ -19,7 +19,12 @@ export function Confirm({ question, detail, confirmLabel, onConfirm, onCancel }:
   const { t } = useTranslation();
   const { page } = usePalette();
   return (
-    <Modal animationType="none" aria-label={question} onRequestClose={onCancel}>
+    <Modal
+      supportedOrientations={['portrait', 'landscape']}
+      animationType="none"
+      aria-label={question}
+      onRequestClose={onCancel}
+    >
       <ScrollView style={{ backgroundColor: page }} contentContainerStyle={styles.dialog}>
         <Txt size="row" role="heading">
           {question}

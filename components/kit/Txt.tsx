@@ -4,6 +4,7 @@ import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { FONT_FAMILY } from '@/device/font';
 
 import { ems, TEXT_SIZE, type TextSize, usePalette } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TxtProps extends TextProps {
   size?: TextSize;
@@ -14,6 +15,7 @@ export interface TxtProps extends TextProps {
 
 export function Txt({ size = 'body', muted, color, centered, style, ...text }: TxtProps): ReactNode {
   const palette = usePalette();
+  useAnnouncement(text.role === 'alert' && typeof text.children === 'string' && text.children);
   return (
     <Text
       // The hero is already four times the size of body text.

@@ -1,58 +1,11 @@
 import { Platform, useWindowDimensions } from 'react-native';
 
-import type { Severity } from '@/domain/alerts';
-import type { FireLevel } from '@/domain/fire/level';
+import { DARK, LIGHT, type Palette } from '@/domain/palette';
 import { useSettings } from '@/stores/settings';
 
-export interface Palette {
-  page: string;
-  ink: string;
-  muted: string;
-  /** Rules and empty meter steps; never text. */
-  faint: string;
-  /** Colour means danger and nothing else. It always comes with a word. */
-  level: Record<FireLevel, string>;
-}
-
-export const DARK: Palette = {
-  page: '#000000',
-  ink: '#FFFFFF',
-  muted: '#A3A3A3',
-  faint: '#3D3D3D',
-  level: {
-    Low: '#7BD88F',
-    Moderate: '#F2D857',
-    Elevated: '#FFA23E',
-    Critical: '#FF6B5E',
-    Extreme: '#E58CFF',
-  },
-};
-
-export const LIGHT: Palette = {
-  page: '#FFFFFF',
-  ink: '#000000',
-  muted: '#5C5C5C',
-  faint: '#D0D0D0',
-  level: {
-    Low: '#17742F',
-    Moderate: '#786400',
-    Elevated: '#A85100',
-    Critical: '#C4231A',
-    Extreme: '#8E24AA',
-  },
-};
+export * from '@/domain/palette';
 
 export const usePalette = (): Palette => (useSettings((settings) => settings.inverted) ? LIGHT : DARK);
-
-export function severityColor(severity: Severity, { level, ink }: Palette): string {
-  return {
-    Extreme: level.Extreme,
-    Severe: level.Critical,
-    Moderate: level.Elevated,
-    Minor: level.Moderate,
-    Unknown: ink,
-  }[severity];
-}
 
 export const TEXT_SIZE = {
   hero: 88,

@@ -19,7 +19,12 @@ const DrawnSlot = memo(function DrawnSlot({ slot, source, layers }: Drawn): Reac
       {marks}
     </ImageSource>
   ) : (
-    <GeoJSONSource id={slot} data={source.data}>
+    <GeoJSONSource
+      // The native source keeps its inline data when it is given a file.
+      key={typeof source.data}
+      id={slot}
+      data={source.data}
+    >
       {marks}
     </GeoJSONSource>
   );

@@ -46,15 +46,10 @@ export function OpeningStatus({ opening }: { opening: Opening }): ReactNode {
         ...formatOmissions(opening.omissions),
       ];
   return (
-    <View
-      key={opening.step}
-      accessible
-      role="alert"
-      aria-live="polite"
-      testID="opening-outcome"
-      style={styles.lines}
-    >
-      <Txt color={refused ? level.Critical : ink}>{t(`records.files.${opening.step}`, { name })}</Txt>
+    <View key={opening.step} accessible testID="opening-outcome" style={styles.lines}>
+      <Txt role="alert" color={refused ? level.Critical : ink}>
+        {t(`records.files.${opening.step}`, { name })}
+      </Txt>
       {lines.map((line, index) => (
         <Txt key={index} size="caption">
           {line}

@@ -1,16 +1,14 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
 import { findPlace, selectPlace } from '@/stores/places';
-
-import { openSection } from './SectionNav';
 
 /** `fireweather://place/<id>` opens Home at that place, if it still exists. */
 export function PlaceLink(): null {
   const { id } = useLocalSearchParams<{ id: string }>();
   useEffect(() => {
     if (findPlace(id)) selectPlace(id);
-    openSection('/');
+    router.dismissTo('/');
   }, [id]);
   return null;
 }

@@ -27,8 +27,10 @@ test.each([
 
 test('a screen reader moves the sun by half hours', async () => {
   await showAt(16.75);
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: '5:00 PM, 2 h 30 min of daylight left',
   });
 });

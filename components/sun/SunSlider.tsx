@@ -61,7 +61,8 @@ export function SunSlider({ daylight, times }: { daylight: Daylight; times: Time
     <>
       <View
         accessible
-        role="slider"
+        // iOS makes a view adjustable only under this name.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={t('sun.marker')}
         aria-valuemin={0}

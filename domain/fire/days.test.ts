@@ -40,6 +40,17 @@ test('missing daytime wind is flagged; missing night wind is not', () => {
   expect(weatherWith((hour) => hour === 9 && { windMs: null }).today.fire.windMissing).toBe(false);
 });
 
+test('a lull does not end the danger window while hours as bad are still to come', () => {
+  const { fire } = weatherWith(
+    (hour) => hour >= -3 && hour < 6 && hour !== 0 && { rh: 12, windMs: 12 },
+  ).today;
+  expect([fire.peak.time, fire.worst]).toEqual([at(-3), { from: at(1), to: at(6) }]);
+});
+
+test('a day with only night hours is a lower bound', () => {
+  expect(weatherWith((hour) => hour < 7 && { rh: null }).today.fire.windMissing).toBe(true);
+});
+
 test('a day covered in part says which part', () => {
   expect(weatherWith((hour) => hour < -2 && { rh: null }).today.fire.partial).toEqual({
     from: at(-2),

@@ -14,7 +14,7 @@ export interface FireRisk {
   /** The model's reading, when it is above the official `maxLevel`. */
   modelHigher: FireLevel | null;
   peak: FireHour | null;
-  /** The run of hours around the peak that is as bad as it. */
+  /** A run of hours as bad as the peak: one still to come if there is any, else the peak's own. */
   worst: { from: number; to: number } | null;
   drivers: { minRh: Measurement; maxWindMs: Measurement; gusting: boolean; haines: Measurement };
   /** Daytime wind is unknown, so a modelled `maxLevel` is only a lower bound. */
@@ -39,16 +39,18 @@ export function peakHour(hours: readonly FireHour[]): FireHour | null {
 }
 
 // Under an alert every hour has the same level, so the model tells which of them are the worst.
-function worstRun(hours: readonly FireHour[], peak: FireHour): { from: number; to: number } {
+function worstRun(hours: readonly FireHour[], peak: FireHour, now: number): { from: number; to: number } {
   const modelFloor = Math.min(levelRank(peak.model?.level), levelRank(peak.level));
   const isAsBad = (hour: FireHour | undefined): boolean =>
     hour?.level === peak.level && levelRank(hour.model?.level) >= modelFloor;
-  const at = hours.indexOf(peak);
+  const toCome = hours.filter((hour) => hour.time + HOUR > now && isAsBad(hour));
+  const centre = peakHour(toCome) ?? peak;
+  const at = hours.indexOf(centre);
   let first = at;
   let last = at;
   while (isAsBad(hours[first - 1])) first--;
   while (isAsBad(hours[last + 1])) last++;
-  return { from: peak.time - (at - first) * HOUR, to: peak.time + (last - at + 1) * HOUR };
+  return { from: centre.time - (at - first) * HOUR, to: centre.time + (last - at + 1) * HOUR };
 }
 
 function highestBy<T>(items: readonly T[], rank: (item: T) => number): T | undefined {
@@ -58,11 +60,11 @@ function highestBy<T>(items: readonly T[], rank: (item: T) => number): T | undef
 function isWindMissing(scored: readonly FireHour[], date: string, zone: string): boolean {
   const [dawn, dusk] = [timeAt(date, 6, zone), timeAt(date, 18, zone)];
   const daytime = scored.filter(({ time }) => time >= dawn && time < dusk);
-  return (daytime.length > 0 ? daytime : scored).some((hour) => hour.inputs.windMs === null);
+  return daytime.length > 0 ? daytime.some((hour) => !hour.windKnown) : scored.length > 0;
 }
 
 /** `hours` holds every hour of the local day, with or without data. */
-export function rateDay(date: string, hours: readonly FireHour[], zone: string): FireRisk {
+export function rateDay(date: string, hours: readonly FireHour[], zone: string, now: number): FireRisk {
   const peak = peakHour(hours);
   const maxLevel = peak?.level ?? null;
   const official = highestBy(hours, (hour) => levelRank(hour.official?.level))?.official ?? null;
@@ -79,7 +81,7 @@ export function rateDay(date: string, hours: readonly FireHour[], zone: string):
     official,
     modelHigher: levelRank(modelled) > levelRank(maxLevel) ? modelled : null,
     peak,
-    worst: peak && worstRun(hours, peak),
+    worst: peak && worstRun(hours, peak, now),
     drivers: {
       minRh: lowest(hours.map((hour) => hour.inputs.rh)),
       maxWindMs: windiest?.inputs.windMs ?? null,

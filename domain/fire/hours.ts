@@ -17,6 +17,8 @@ export interface FireHour {
   inputs: FireInputs;
   /** `inputs.windMs` is a gust. */
   gusting: boolean;
+  /** False when the wind, or its gusts, could be higher than `inputs` says. */
+  windKnown: boolean;
   /** How many of the previous 24 hours have a known amount of rain. */
   rainHoursKnown: number;
   /** Inputs that the app derived. */
@@ -84,6 +86,7 @@ export function rateHours(
       model,
       inputs,
       gusting,
+      windKnown: inputs.windMs !== null && !hour.standIn,
       rainHoursKnown: rain.known,
       estimated,
       basis: stationIsHigher ? 'station' : 'forecast',
@@ -93,4 +96,4 @@ export function rateHours(
 
 /** A modelled level without wind is only the least that it can be. */
 export const isLowerBound = (hour: FireHour): boolean =>
-  hour.source === 'model' && hour.model !== null && hour.inputs.windMs === null;
+  hour.source === 'model' && hour.model !== null && !hour.windKnown;

@@ -92,6 +92,16 @@ describe('the Android project', () => {
     }
   });
 
+  it("lets only home-screen apps read the widgets' pictures", () => {
+    expect(manifestOf(main).application.provider).toMatchObject({
+      exported: 'false',
+      grantUriPermissions: 'true',
+    });
+    expect(read(`${main}/java/app/fireweather/forecast/MainApplication.kt`)).toMatch(
+      /super\.onCreate\(\)[^}]*CATEGORY_HOME[^}]*grantUriPermission/,
+    );
+  });
+
   it("has only the permissions that it uses, once its npm libraries' manifests are merged in", () => {
     const permissions = [main, ...libraries().map((folder) => `${folder}/src/main`)]
       .filter((folder) => fs.existsSync(path.resolve(copy, folder, 'AndroidManifest.xml')))

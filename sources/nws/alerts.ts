@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { type Alert, hazardEnd, SEVERITIES, uniqueAlerts } from '@/domain/alerts';
+import { type Alert, hazardEnd, isEmergency, SEVERITIES, uniqueAlerts } from '@/domain/alerts';
 
 import { instant, listOrEmpty, orNull, parseAs, text, validItems } from '../lenient';
 
@@ -76,22 +76,25 @@ function toAlert({ geometry, properties: message }: AlertMessage, now: number): 
   };
 }
 
-// Two emergency messages from one county have no zones to compare, and may say different things.
+// Two emergency messages from one county can be about different neighbourhoods, so their words must match too.
 const isReissueOf = (newer: Alert, older: Alert): boolean =>
   newer.event === older.event &&
   newer.sender === older.sender &&
-  newer.zones.length > 0 &&
+  ((newer.zones.length > 0 && !isEmergency(newer.event)) || newer.description === older.description) &&
   String([...newer.zones].sort()) === String([...older.zones].sort()) &&
   newer.effective < hazardEnd(older) &&
   older.effective < hazardEnd(newer) &&
   (newer.issuedAt ?? 0) > (older.issuedAt ?? 0);
 
+const isActual = ({ properties }: AlertMessage): boolean => (properties.status ?? 'Actual') === 'Actual';
+
+export const replacedIds = (messages: readonly AlertMessage[]): string[] =>
+  messages.filter(isActual).flatMap(({ properties }) => properties.references.map((old) => old.identifier));
+
 /** Drops tests, cancellations, and messages that a later one replaces. */
 export function alertsInForce(messages: readonly AlertMessage[], now: number): Alert[] {
-  const actual = messages.filter(({ properties }) => (properties.status ?? 'Actual') === 'Actual');
-  const replaced = new Set(
-    actual.flatMap(({ properties }) => properties.references.map((old) => old.identifier)),
-  );
+  const actual = messages.filter(isActual);
+  const replaced = new Set(replacedIds(messages));
   const standing = actual.filter(
     ({ properties }) =>
       properties.messageType !== 'Cancel' && properties.urgency !== 'Past' && !replaced.has(properties.id),

@@ -3,7 +3,7 @@ import type { Alert } from '@/domain/alerts';
 import type { Location } from '@/domain/location';
 
 import { type AlertContext, NoCoverageError } from '../types';
-import { type AlertMessage, alertsInForce, parseAlertMessages } from './alerts';
+import { type AlertMessage, alertsInForce, parseAlertMessages, replacedIds } from './alerts';
 import { getNws } from './api';
 import { isLookedUp, lookUp } from './lookup';
 
@@ -13,11 +13,12 @@ const FIRE_EVENT = /fire|red flag/i;
 const activeAlerts = async (query: string): Promise<AlertMessage[]> =>
   parseAlertMessages(await getNws(`alerts/active?${query}`));
 
-async function forPoint({ lat, lon }: Location): Promise<AlertMessage[]> {
+async function forPoint(place: Location): Promise<AlertMessage[]> {
   try {
-    return await activeAlerts(`point=${lat},${lon}`);
+    return await activeAlerts(`point=${place.lat},${place.lon}`);
   } catch (error) {
-    throw hasStatus(error, 400) ? new NoCoverageError() : error;
+    // A point that the agency has placed is covered, so there a 400 is a passing fault.
+    throw hasStatus(error, 400) && !isLookedUp(place) ? new NoCoverageError() : error;
   }
 }
 
@@ -36,7 +37,10 @@ async function forFireZone(place: Location, context: AlertContext): Promise<Aler
 export async function fetchAlerts(place: Location, context: AlertContext): Promise<Alert[]> {
   const queries = [forPoint(place), forFireZone(place, context)];
   await Promise.allSettled(
-    queries.map(async (query) => context.found(alertsInForce(await query, context.now))),
+    queries.map(async (query) => {
+      const messages = await query;
+      context.found(alertsInForce(messages, context.now), replacedIds(messages));
+    }),
   );
   return alertsInForce((await Promise.all(queries)).flat(), context.now);
 }

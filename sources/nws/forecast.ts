@@ -20,7 +20,10 @@ type Where = Pick<Location, 'lat' | 'lon' | 'zone'>;
 /** Numbers come from the grid and words from the hourly forecast, which also stands in for a failed grid. */
 function mergeHours({ grid, hourly }: ForecastParts, place: Where): HourPoint[] {
   const worded = new Map(hourly?.periods.map(({ start, end, isDaytime, ...hour }) => [hour.time, hour]));
-  if (!grid) return [...worded.values()].sort((a, b) => a.time - b.time);
+  if (!grid)
+    return [...worded.values()]
+      .map((hour) => ({ ...hour, standIn: true as const }))
+      .sort((a, b) => a.time - b.time);
   return grid.hours.map((hour) => {
     const words = worded.get(hour.time);
     const uv = hour.cloudPct === null ? null : estimateUv(hour.time, hour.cloudPct, place);

@@ -100,6 +100,14 @@ describe('alerts', () => {
     expect(alertsOf(...pair({ VTEC: ['/O.NEW/'] }))).toHaveLength(2);
   });
 
+  test('evacuation orders for different neighbourhoods both stay', () => {
+    const order = (id, sent) =>
+      nwsAlert({ id, sent, event: 'Evacuation Immediate', description: `Leave zone ${id}` });
+    expect(
+      alertsOf(order('A', '2026-08-12T19:00:00+00:00'), order('B', '2026-08-12T20:00:00+00:00')),
+    ).toHaveLength(2);
+  });
+
   test('no end, or an end before the onset, is until further notice', () => {
     const early = nwsAlert({ id: 'early', onset: '2026-08-14T00:00:00+00:00', ends: null });
     expect(alertsOf(early, nwsAlert({ ends: null, expires: null })).map(({ expires }) => expires)).toEqual([

@@ -9,10 +9,15 @@ import { expect, test } from './support/app';
 const STORED = JSON.parse(readFileSync('e2e/fixtures/stored-v1.json', 'utf8'));
 
 test.use({
-  storageState: ({ baseURL }, provide) => provide({ cookies: [], origins: [{ origin: baseURL, ...STORED }] }),
+  storageState: ({ baseURL }, provide) =>
+    provide({ cookies: [], origins: [{ origin: baseURL, localStorage: [], indexedDB: STORED.indexedDB }] }),
 });
 
 test('everything stored in format 1 opens', async ({ app, page }) => {
+  await page.addInitScript(
+    (entries) => entries.forEach(({ name, value }) => localStorage.setItem(name, value)),
+    STORED.localStorage,
+  );
   await app.open({ now: NOW + HOUR });
   await expect(app.button('Paradise, CA. Change place')).toBeVisible();
   await expect(page.getByTestId('temperature')).toHaveText('29°');

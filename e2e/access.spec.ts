@@ -51,3 +51,15 @@ for (const { width, inverted, textSize } of [
     }
   });
 }
+
+test('the keyboard never enters a tab that is out of sight', async ({ app, page }) => {
+  await app.openSamples();
+  await app.goTo('Settings');
+  await expect(app.button('Privacy')).toBeVisible();
+  for (let press = 0; press < 25; press++) {
+    await page.keyboard.press('Tab');
+    expect(await page.evaluate(() => document.activeElement.closest('[aria-hidden=true]') === null)).toBe(
+      true,
+    );
+  }
+});

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type FC, memo, type ReactNode, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import type { Weather } from '@/domain/weather';
@@ -8,6 +9,7 @@ import { dotted } from '@/locales/values';
 import { AirCard } from '../air/AirCard';
 import { Disclaimer, Note } from '../kit/Note';
 import { Section } from '../kit/Section';
+import { SECTION_GAP } from '../kit/theme';
 import { useTimeContext } from '../kit/useWording';
 import { NearbyFireLine } from '../records/NearbyFireLine';
 import { StationPrompt } from '../station/StationPrompt';
@@ -17,7 +19,7 @@ import { DetailTiles } from './DetailTiles';
 import { HourStrip } from './HourStrip';
 
 /** What follows the fire card in its column. */
-export function HoursAhead({ weather }: { weather: Weather }): ReactNode {
+function Hours({ weather }: { weather: Weather }): ReactNode {
   const { place, snapshot } = weather;
   return (
     <>
@@ -30,7 +32,7 @@ export function HoursAhead({ weather }: { weather: Weather }): ReactNode {
 }
 
 /** The second column, or the foot of the only one. */
-export function DaysAhead({ weather }: { weather: Weather }): ReactNode {
+function Days({ weather }: { weather: Weather }): ReactNode {
   const { t } = useTranslation();
   const { place, snapshot, current } = weather;
   const times = useTimeContext(place.zone);
@@ -53,3 +55,25 @@ export function DaysAhead({ weather }: { weather: Weather }): ReactNode {
     </>
   );
 }
+
+/** Lets the top of Home answer a change first. Until it catches up, it hides another place's weather. */
+function followingTheTop(Part: FC<{ weather: Weather }>): FC<{ weather: Weather }> {
+  const Drawn = memo(Part);
+  return function Following({ weather }) {
+    const shown = useDeferredValue(weather);
+    const isAnother = shown.place.id !== weather.place.id || shown.sample !== weather.sample;
+    return (
+      <View style={[styles.stack, isAnother && styles.hidden]}>
+        <Drawn weather={shown} />
+      </View>
+    );
+  };
+}
+
+export const HoursAhead = followingTheTop(Hours);
+export const DaysAhead = followingTheTop(Days);
+
+const styles = StyleSheet.create({
+  stack: { gap: SECTION_GAP },
+  hidden: { opacity: 0 },
+});

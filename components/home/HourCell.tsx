@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +18,7 @@ import { ConditionIcon } from './ConditionIcon';
 
 const CHANCE_WORTH_SHOWING = 15;
 
-export function HourCell({
+export const HourCell = memo(function HourCell({
   hour,
   place,
   isNow,
@@ -58,7 +58,7 @@ export function HourCell({
       <FireChip rating={rating} centered />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { minWidth: 72, alignItems: 'center', paddingRight: 8, paddingBottom: 8 },

@@ -1,6 +1,7 @@
-import { Stack, usePathname } from 'expo-router';
+import { Stack, useIsFocused, usePathname } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { type ReactNode, useLayoutEffect } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { noteRouted } from '@/stores/startup';
 
@@ -15,6 +16,12 @@ const RoutedFrame = ({ children }: { children: ReactNode }): ReactNode => (
   <AppFrame pathname={usePathname()}>{children}</AppFrame>
 );
 const TabBar = (): ReactNode => <SectionNav pathname={usePathname()} />;
+
+/** A browser only stacks the other tabs behind this one, where the keyboard would still reach them. */
+function TabPane({ children }: { children: ReactNode }): ReactNode {
+  return <View style={[styles.pane, !useIsFocused() && styles.hidden]}>{children}</View>;
+}
+const inPane = ({ children }: { children: ReactNode }): ReactElement => <TabPane>{children}</TabPane>;
 
 export function ScreenStack(): ReactNode {
   const { page } = usePalette();
@@ -34,8 +41,14 @@ export function SectionTabs(): ReactNode {
   const { page } = usePalette();
   return (
     <Tabs
+      screenLayout={inPane}
       tabBar={() => !wide && <TabBar />}
       screenOptions={{ ...PLAIN, sceneStyle: { backgroundColor: page } }}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  hidden: Platform.OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : {},
+});

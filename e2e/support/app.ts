@@ -46,9 +46,9 @@ export class App {
     this.handlers = handlers;
   }
 
-  /** Opens the app with the clock set to `now` and running. `records` are stored records by key. */
+  /** Opens the app with the clock set to `now` and running. Timings need `now: 'real'`, as a set clock also replaces the timers. `records` are stored records by key. */
   async open({ path = '/', now = NOW, places = [], settings, records = {} } = {}) {
-    await this.page.clock.setSystemTime(now);
+    if (now !== 'real') await this.page.clock.setSystemTime(now);
     const stored = { ...records, ...Object.fromEntries(places.map((place) => [`place/${place.id}`, place])) };
     if (settings)
       stored.settings = { ...defaultSettings({ code: 'US', uses24HourClock: false }), ...settings };

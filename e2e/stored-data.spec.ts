@@ -29,7 +29,12 @@ test('everything stored in format 1 opens', async ({ app, page }) => {
   await app.goTo('Maps');
   await expect(page.getByRole('switch', { name: 'Smoke' })).toBeChecked();
   await app.goTo('My Station');
-  await expect(page.getByText(/Tempest/).first()).toBeVisible();
+  await expect(
+    page
+      .getByText(/Tempest/)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
 
   expect((await app.storedKeys()).sort()).toEqual(STORED.localStorage.map(({ name }) => name).sort());
 });

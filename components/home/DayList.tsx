@@ -49,12 +49,14 @@ function DayRow({ day, times }: { day: WeatherDay; times: TimeContext }): ReactN
       </Txt>
       <ConditionIcon condition={day.condition} size={tight ? 28 : 34} />
       <Note style={column(38)}>{formatPercent(day.precipPct)}</Note>
-      <Txt size={size} muted style={[styles.temperature, column(42)]}>
-        {low}
-      </Txt>
-      <Txt size={size} style={[styles.temperature, column(48)]}>
-        {high}
-      </Txt>
+      <View style={styles.range}>
+        <Txt size={size} muted style={[styles.temperature, column(42)]}>
+          {low}
+        </Txt>
+        <Txt size={size} style={[styles.temperature, column(48)]}>
+          {high}
+        </Txt>
+      </View>
       <View style={styles.chip}>
         <FireChip rating={rating} modelHigher={modelHigher} />
       </View>
@@ -90,6 +92,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'flex-start',
   },
+  range: { flexDirection: 'row' },
   temperature: { textAlign: 'right' },
   chip: { flexGrow: 1 },
 });

@@ -21,7 +21,7 @@ export function HourStrip({ weather }: { weather: Weather }): ReactNode {
   const { t } = useTranslation();
   const { wide } = useLayout();
   const list = useRef<FlashListRef<WeatherHour>>(null);
-  const { hours, place } = weather;
+  const { hours, place, current } = weather;
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [place.id]);
 
@@ -45,7 +45,13 @@ export function HourStrip({ weather }: { weather: Weather }): ReactNode {
         drawDistance={120}
         maintainVisibleContentPosition={{ disabled: true }}
         keyExtractor={(hour) => String(hour.time)}
-        renderItem={({ item, index }) => <HourCell hour={item} place={place} isNow={index === 0} />}
+        renderItem={({ item, index }) => (
+          <HourCell
+            hour={index === 0 ? { ...item, tempC: current.tempC } : item}
+            place={place}
+            isNow={index === 0}
+          />
+        )}
       />
       <View style={styles.foot}>
         <View style={styles.key}>

@@ -130,14 +130,15 @@ test('a link opens Home at its place, and an unknown one shows a way back', asyn
 test('a screen that throws shows a way back', async ({ app, page }) => {
   app.answer(nwsMock());
   await app.open({ places: [aPlace()] });
-  await expect(page.getByTestId('temperature')).toBeVisible();
+  await expect(page.getByTestId('day')).toHaveCount(7);
 
   await page.evaluate(() => {
     const { padStart } = String.prototype;
     window.mend = () => Object.assign(String.prototype, { padStart });
     Object.assign(String.prototype, { padStart: undefined });
+    // In the same step, since any redraw may be the one that throws.
+    document.querySelector('[aria-label=Refresh]').click();
   });
-  await app.button('Refresh').click();
   await expect(page.getByText('This screen could not be shown.')).toBeVisible();
 
   await page.evaluate(() => void window.mend());
